@@ -1,0 +1,79 @@
+import { array, number, object, string, type InferType } from 'yup';
+import { idField } from './fields';
+
+const MAX_PUBLISHER_SDP_LENGTH = 32_000;
+const MAX_SUBSCRIBER_SDP_LENGTH = 200_000;
+export const MAX_VIDEO_SUBSCRIPTION_COUNT = 12;
+
+export type MediaErrorCode = 'media_unavailable' | 'media_session_closed';
+
+/** The m-lines of a publisher's offer, in order. The mid of each is its index. */
+export const MEDIA_SOURCES = ['microphone', 'camera', 'screen'] as const;
+export type MediaSource = (typeof MEDIA_SOURCES)[number];
+
+const layerField = number().strict().required().integer().min(0).max(2);
+const publisherSdpField = string().strict().max(MAX_PUBLISHER_SDP_LENGTH);
+
+const videoDemandSchema = object({
+  participantId: idField,
+  spatialLayer: layerField,
+  temporalLayer: layerField,
+});
+/** A camera that the client shows, and the simulcast layers it asks for; 0 is the lowest. */
+export type VideoDemand = InferType<typeof videoDemandSchema>;
+
+export const mediaRequestSchemas = {
+  'media.open': object({ offerSdp: publisherSdpField.required() }),
+  /** Takes over a session from an earlier socket. `offerSdp` restarts ICE on both connections. */
+  'media.resume': object({
+    sessionId: idField,
+    offerSdp: publisherSdpField,
+    screenMid: string().strict().max(8),
+  }),
+  'media.answer': object({
+    sessionId: idField,
+    sdp: string().strict().required().max(MAX_SUBSCRIBER_SDP_LENGTH),
+  }),
+  'media.setVideoDemand': object({
+    cameras: array(videoDemandSchema.required()).required().max(MAX_VIDEO_SUBSCRIPTION_COUNT),
+  }),
+};
+
+export interface IceServer {
+  urls: string[];
+  username: string;
+  credential: string;
+}
+
+export interface SubscribedStream {
+  mid: string;
+  participantId: string;
+  source: MediaSource;
+}
+
+export interface SubscriberOffer {
+  sdp: string;
+  streams: SubscribedStream[];
+}
+
+export interface MediaNegotiation {
+  sessionId: string;
+  /** The answer to `offerSdp`, if the request had one. */
+  answerSdp: string | null;
+  subscriberOffer: SubscriberOffer;
+  iceServers: IceServer[];
+}
+
+export interface MediaRequestResults {
+  'media.open': MediaNegotiation;
+  'media.resume': MediaNegotiation;
+  'media.answer': null;
+  'media.setVideoDemand': null;
+}
+
+export interface MediaSignals {
+  'media.offer': { sessionId: string; offer: SubscriberOffer };
+  /** The server lost control of the session. The client resumes it or opens another. */
+  'media.interrupted': { sessionId: string };
+  'media.speaking': { participantId: string; speaking: boolean };
+}
