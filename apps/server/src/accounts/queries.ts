@@ -1,0 +1,107 @@
+import type { User } from '@xinglin/protocol';
+import type { Queryable } from '../database/pool';
+import { buildSelectList, queryOptionalRow, type ColumnMap } from '../database/sql';
+
+const SESSION_LIFETIME = '30 days';
+const AUTHORIZATION_CODE_LIFETIME = '2 minutes';
+
+export interface UserRecord {
+  id: string;
+  email: string;
+  displayName: string;
+  hospital: string | null;
+  passwordHash: string | null;
+  disabledAt: Date | null;
+  createdAt: Date;
+}
+
+export interface AuthenticatedUser extends UserRecord {
+  sessionId: string;
+}
+
+const USER_FIELDS = buildSelectList({
+  id: 'users.id',
+  email: 'email',
+  displayName: 'display_name',
+  hospital: 'hospital',
+  passwordHash: 'password_hash',
+  disabledAt: 'disabled_at',
+  createdAt: 'users.created_at',
+} satisfies ColumnMap<UserRecord>);
+
+export function toUser({ id, email, displayName, hospital, createdAt }: UserRecord): User {
+  return { id, email, displayName, hospital, createdAt: createdAt.toISOString() };
+}
+
+/** Returns `undefined` when the email is taken. */
+export function insertUser(
+  database: Queryable,
+  user: Pick<UserRecord, 'email' | 'displayName' | 'hospital' | 'passwordHash'>,
+): Promise<UserRecord | undefined> {
+  return queryOptionalRow(
+    database,
+    `INSERT INTO users (email, display_name, hospital, password_hash) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (email) DO NOTHING RETURNING ${USER_FIELDS}`,
+    [user.email, user.displayName, user.hospital, user.passwordHash],
+  );
+}
+
+export function findUserByEmail(database: Queryable, email: string): Promise<UserRecord | undefined> {
+  return queryOptionalRow(database, `SELECT ${USER_FIELDS} FROM users WHERE email = $1`, [email]);
+}
+
+export function findUserBySession(
+  database: Queryable,
+  tokenHash: string,
+): Promise<AuthenticatedUser | undefined> {
+  return queryOptionalRow(
+    database,
+    `SELECT ${USER_FIELDS}, sessions.id AS "sessionId" FROM sessions JOIN users ON users.id = user_id
+     WHERE token_hash = $1 AND expires_at > now() AND disabled_at IS NULL`,
+    [tokenHash],
+  );
+}
+
+export async function insertSession(database: Queryable, userId: string, tokenHash: string): Promise<void> {
+  await database.query(
+    'INSERT INTO sessions (user_id, token_hash, expires_at) VALUES ($1, $2, now() + $3::interval)',
+    [userId, tokenHash, SESSION_LIFETIME],
+  );
+}
+
+export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+export async function insertAuthorizationCode(
+  database: Queryable,
+  userId: string,
+  codeHash: string,
+  codeChallenge: string,
+): Promise<void> {
+  await database.query(
+    `INSERT INTO authorization_codes (user_id, code_hash, code_challenge, expires_at)
+     VALUES ($1, $2, $3, now() + $4::interval)`,
+    [userId, codeHash, codeChallenge, AUTHORIZATION_CODE_LIFETIME],
+  );
+}
+
+export function consumeAuthorizationCode(
+  database: Queryable,
+  codeHash: string,
+  codeChallenge: string,
+): Promise<UserRecord | undefined> {
+  return queryOptionalRow(
+    database,
+    `DELETE FROM authorization_codes USING users
+     WHERE users.id = user_id AND code_hash = $1 AND code_challenge = $2
+       AND expires_at > now() AND disabled_at IS NULL
+     RETURNING ${USER_FIELDS}`,
+    [codeHash, codeChallenge],
+  );
+}
+
+export async function deleteExpiredCredentials(database: Queryable): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE expires_at <= now()');
+  await database.query('DELETE FROM authorization_codes WHERE expires_at <= now()');
+}

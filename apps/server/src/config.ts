@@ -1,0 +1,116 @@
+import path from 'node:path';
+import { StartupError } from './startup';
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_DISTINCT_SECRET_CHARACTERS = 10;
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
+
+export type Environment = Record<string, string | undefined>;
+
+export interface Config {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** The origin at which phones reach the server. */
+  publicUrl: string;
+  trustedProxyCount: number;
+  dataDirectory: string;
+  signingSecret: string;
+  janusUrls: string[];
+  janusApiSecret: string;
+  turn: { urls: string[]; secret: string } | null;
+  logLevel: string;
+}
+
+function createSettingError(name: string, value: string | undefined, fix: string): StartupError {
+  return new StartupError(`${name} is ${value ? 'invalid' : 'not set'}: set it to ${fix}.`);
+}
+
+function readText(environment: Environment, name: string): string | undefined {
+  return environment[name]?.trim() || undefined;
+}
+
+function parseUrl(name: string, value: string | undefined, protocols: string[], example: string): string {
+  if (!value || !protocols.includes(URL.parse(value)?.protocol ?? '')) {
+    throw createSettingError(name, value, `a URL such as ${example}`);
+  }
+  return value;
+}
+
+function readUrl(environment: Environment, name: string, protocols: string[], example: string): string {
+  return parseUrl(name, readText(environment, name), protocols, example);
+}
+
+function readUrlList(environment: Environment, name: string, protocols: string[], example: string): string[] {
+  const values = readText(environment, name)?.match(/[^\s,]+/g) ?? [undefined];
+  return values.map((value) => parseUrl(name, value, protocols, example));
+}
+
+function readInteger(environment: Environment, name: string, defaultValue: number, maximum: number): number {
+  const value = readText(environment, name) ?? String(defaultValue);
+  if (!/^\d+$/.test(value) || Number(value) > maximum) {
+    throw createSettingError(name, value, `an integer from 0 to ${maximum}`);
+  }
+  return Number(value);
+}
+
+function readSecret(environment: Environment, name: string): string {
+  const value = readText(environment, name) ?? '';
+  if (value.length < MIN_SECRET_LENGTH || new Set(value).size < MIN_DISTINCT_SECRET_CHARACTERS) {
+    throw createSettingError(
+      name,
+      value,
+      `at least ${MIN_SECRET_LENGTH} random characters, such as the output of "openssl rand -hex 32"`,
+    );
+  }
+  return value;
+}
+
+function readDataDirectory(environment: Environment): string {
+  const value = readText(environment, 'DATA_DIRECTORY');
+  if (!value) {
+    throw createSettingError('DATA_DIRECTORY', value, 'a writable directory such as /var/lib/xinglin');
+  }
+  return path.resolve(value);
+}
+
+function readLogLevel(environment: Environment): string {
+  const value = readText(environment, 'LOG_LEVEL')?.toLowerCase() ?? 'info';
+  if (!LOG_LEVELS.includes(value)) {
+    throw createSettingError('LOG_LEVEL', value, `one of ${LOG_LEVELS.join(', ')}`);
+  }
+  return value;
+}
+
+function readTurn(environment: Environment): Config['turn'] {
+  if (!readText(environment, 'TURN_URLS')) {
+    return null;
+  }
+  return {
+    urls: readUrlList(environment, 'TURN_URLS', ['turn:', 'turns:'], 'turns:turn.hospital.example:443'),
+    secret: readSecret(environment, 'TURN_SECRET'),
+  };
+}
+
+export function readDatabaseUrl(environment: Environment): string {
+  const example = 'postgresql://xinglin:password@localhost:5432/xinglin';
+  return readUrl(environment, 'DATABASE_URL', ['postgres:', 'postgresql:'], example);
+}
+
+export function readConfig(environment: Environment): Config {
+  return {
+    databaseUrl: readDatabaseUrl(environment),
+    host: readText(environment, 'HOST') ?? '127.0.0.1',
+    port: readInteger(environment, 'PORT', 4000, 65_535),
+    publicUrl: new URL(
+      readUrl(environment, 'PUBLIC_URL', ['http:', 'https:'], 'https://meet.hospital.example'),
+    ).origin,
+    trustedProxyCount: readInteger(environment, 'TRUSTED_PROXY_COUNT', 0, 5),
+    dataDirectory: readDataDirectory(environment),
+    signingSecret: readSecret(environment, 'SIGNING_SECRET'),
+    janusUrls: readUrlList(environment, 'JANUS_URLS', ['ws:', 'wss:', 'ws+unix:'], 'ws://127.0.0.1:8188'),
+    janusApiSecret: readSecret(environment, 'JANUS_API_SECRET'),
+    turn: readTurn(environment),
+    logLevel: readLogLevel(environment),
+  };
+}

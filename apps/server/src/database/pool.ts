@@ -1,0 +1,49 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { describeError, StartupError } from '../startup';
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = pg.Pool;
+export type Transaction = pg.PoolClient;
+export type Queryable = Database | Transaction;
+
+export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const database = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a PostgreSQL restart would be an uncaught exception.
+  const logError = (error: Error): void => logger.warn({ error }, 'PostgreSQL connection failed');
+  database.on('error', logError);
+  database.on('connect', (client) => client.on('error', logError));
+  try {
+    await database.query('SELECT 1');
+  } catch (error) {
+    await database.end();
+    throw new StartupError(
+      `DATABASE_URL is unreachable (${describeError(error)}): start PostgreSQL, or correct the address, role and database name.`,
+    );
+  }
+  return database;
+}
+
+export async function runInTransaction<Result>(
+  database: Database,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const transaction = await database.connect();
+  try {
+    await transaction.query('BEGIN');
+    const result = await operation(transaction);
+    await transaction.query('COMMIT');
+    return result;
+  } catch (error) {
+    await transaction.query('ROLLBACK');
+    throw error;
+  } finally {
+    transaction.release();
+  }
+}

@@ -1,0 +1,58 @@
+import type { QueryResultRow } from 'pg';
+import type { Queryable } from './pool';
+
+export async function queryRows<Row extends QueryResultRow>(
+  database: Queryable,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const { rows } = await database.query<Row>(sql, values);
+  return rows;
+}
+
+export async function queryOptionalRow<Row extends QueryResultRow>(
+  database: Queryable,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row | undefined> {
+  const [row] = await queryRows<Row>(database, sql, values);
+  return row;
+}
+
+export async function queryRow<Row extends QueryResultRow>(
+  database: Queryable,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row> {
+  const row = await queryOptionalRow<Row>(database, sql, values);
+  if (!row) {
+    throw new Error(`Expected one row and received none from: ${sql}`);
+  }
+  return row;
+}
+
+/** Maps each field of a record to its column. */
+export type ColumnMap<Row> = Record<keyof Row & string, string>;
+
+export function buildSelectList(columns: Record<string, string>): string {
+  return Object.entries(columns)
+    .map(([field, column]) => `${column} AS "${field}"`)
+    .join(', ');
+}
+
+/** Updates the row with the given ID, skipping `undefined` changes. Only names in `columns` reach the SQL. */
+export function updateRow<Row extends QueryResultRow>(
+  database: Queryable,
+  table: string,
+  columns: ColumnMap<Row>,
+  id: string,
+  changes: Partial<Row>,
+): Promise<Row> {
+  const changedColumns = Object.entries<string>(columns).filter(([field]) => changes[field] !== undefined);
+  const assignments = changedColumns.map(([, column], index) => `${column} = $${index + 2}`);
+  return queryRow<Row>(
+    database,
+    `UPDATE ${table} SET ${assignments.join(', ') || 'id = id'} WHERE id = $1 RETURNING ${buildSelectList(columns)}`,
+    [id, ...changedColumns.map(([field]): unknown => changes[field])],
+  );
+}

@@ -1,0 +1,161 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { AppError, MEDIA_SOURCES, type SubscribedStream, type SubscriberOffer } from '@xinglin/protocol';
+import { parse } from 'sdp-transform';
+import type { MediaSessionRecord, ResumeOptions, Subscription } from '../MediaServer';
+import type { PluginResponse } from './JanusClient';
+import { getSourceMid } from './JanusPublisher';
+import { ignoreJanusError, JANUS_ERROR_CODES, type JanusFeed } from './messages';
+import { getRoomName, type PluginRequester } from './room';
+
+// The first m-line holds the dummy publisher's audio, and is never removed.
+const DUMMY_MID = '0';
+const RESUME_TIMEOUT_MS = 500;
+
+export interface FeedSubscription extends Subscription {
+  feedId: string;
+}
+
+interface NegotiatedStream extends SubscribedStream {
+  feedId: string;
+}
+
+function isSameStream(stream: NegotiatedStream, subscription: FeedSubscription): boolean {
+  return stream.feedId === subscription.feedId && stream.source === subscription.source;
+}
+
+function toLayerFields({ spatialLayer, temporalLayer }: Subscription): {
+  substream: number;
+  temporal: number;
+} {
+  return { substream: spatialLayer, temporal: temporalLayer };
+}
+
+function getOfferSdp(response: PluginResponse | undefined): string {
+  if (!response?.jsep) {
+    throw new AppError('media_session_closed', 'Janus made no offer for the subscriber');
+  }
+  return response.jsep.sdp;
+}
+
+function readStreamsFromResponse({ data }: PluginResponse): NegotiatedStream[] {
+  return (data.streams ?? []).flatMap(
+    ({ mid, feed_id: feedId, feed_mid: feedMid, feed_display: participantId }) => {
+      const source = MEDIA_SOURCES[Number(feedMid)];
+      return feedId && participantId && source ? [{ mid, feedId, participantId, source }] : [];
+    },
+  );
+}
+
+/** With `use_msid`, an m-line names its feed. Only the client knows which video m-line is a screen. */
+function readStreamsFromSdp(
+  sdp: string,
+  feeds: JanusFeed[],
+  screenMid: string | undefined,
+): NegotiatedStream[] {
+  return parse(sdp)
+    .media.filter(({ direction }) => direction !== 'inactive')
+    .map((media) => {
+      const mid = String(media.mid);
+      const feedId = media.msid?.split(' ')[0] ?? '';
+      const participantId = feeds.find(({ id }) => id === feedId)?.display ?? '';
+      const videoSource = mid === screenMid ? 'screen' : 'camera';
+      return { mid, feedId, participantId, source: media.type === 'audio' ? 'microphone' : videoSource };
+    });
+}
+
+/** The handle on which a participant receives. Janus makes the offers, one at a time. */
+export class JanusSubscriber {
+  private streams: NegotiatedStream[] = [];
+  /** The layers last requested on each video m-line since it was negotiated. */
+  private readonly layersByMid = new Map<string, string>();
+  private isAwaitingAnswer = true;
+
+  constructor(
+    private readonly sendRequest: PluginRequester,
+    private readonly session: MediaSessionRecord,
+  ) {}
+
+  async joinRoom(feeds: JanusFeed[]): Promise<SubscriberOffer> {
+    const response = await this.sendRequest({
+      request: 'join',
+      ptype: 'subscriber',
+      room: getRoomName(this.session),
+      use_msid: true,
+      autoupdate: false,
+      streams: [{ feed: feeds.find(({ dummy }) => dummy)?.id, mid: DUMMY_MID }],
+    });
+    return this.recordOffer(getOfferSdp(response), readStreamsFromResponse(response));
+  }
+
+  async resumeNegotiation(
+    feeds: JanusFeed[],
+    { offerSdp, screenMid }: ResumeOptions,
+  ): Promise<SubscriberOffer> {
+    // Janus never responds if its previous offer was lost with the socket.
+    const response = await Promise.race([
+      this.sendRequest({ request: 'configure', update: true, restart: offerSdp !== undefined }),
+      sleep(RESUME_TIMEOUT_MS, undefined),
+    ]);
+    const sdp = getOfferSdp(response);
+    return this.recordOffer(sdp, readStreamsFromSdp(sdp, feeds, screenMid));
+  }
+
+  async acceptAnswer(sdp: string): Promise<void> {
+    await this.sendRequest({ request: 'start' }, { type: 'answer', sdp });
+    this.isAwaitingAnswer = false;
+  }
+
+  /** Takes one step towards `subscriptions`, and returns an offer if the step needs an answer. */
+  async applySubscriptions(subscriptions: FeedSubscription[]): Promise<SubscriberOffer | undefined> {
+    if (this.isAwaitingAnswer) {
+      return undefined;
+    }
+    await this.applyLayers(subscriptions);
+    const unsubscribe = this.streams
+      .filter((stream) => !subscriptions.some((subscription) => isSameStream(stream, subscription)))
+      .map(({ mid }) => ({ sub_mid: mid }));
+    const subscribe = subscriptions
+      .filter((subscription) => !this.streams.some((stream) => isSameStream(stream, subscription)))
+      .map((added) => ({ feed: added.feedId, mid: getSourceMid(added.source), ...toLayerFields(added) }));
+    // Doing both in one update reuses an active m-line, which breaks lip sync and shows the previous feed.
+    if (unsubscribe.length > 0) {
+      unsubscribe.forEach(({ sub_mid: mid }) => this.layersByMid.delete(mid));
+      return this.updateStreams({ unsubscribe });
+    }
+    return subscribe.length > 0 ? this.updateStreams({ subscribe }) : undefined;
+  }
+
+  private async updateStreams(change: object): Promise<SubscriberOffer | undefined> {
+    // A feed can leave at any time. The event that reports it causes another attempt.
+    const response = await this.sendRequest({ request: 'update', ...change }).catch(
+      ignoreJanusError(JANUS_ERROR_CODES.noSuchFeed),
+    );
+    return response?.jsep && this.recordOffer(response.jsep.sdp, readStreamsFromResponse(response));
+  }
+
+  private async applyLayers(subscriptions: FeedSubscription[]): Promise<void> {
+    const streams = this.streams.flatMap((stream) => {
+      const subscription = subscriptions.find((candidate) => isSameStream(stream, candidate));
+      if (!subscription || stream.source === 'microphone') {
+        return [];
+      }
+      const layers = toLayerFields(subscription);
+      const previousLayers = this.layersByMid.get(stream.mid);
+      this.layersByMid.set(stream.mid, JSON.stringify(layers));
+      // `send: true` also requests the keyframe that a newly answered m-line needs.
+      return previousLayers === JSON.stringify(layers) ? [] : [{ mid: stream.mid, send: true, ...layers }];
+    });
+    if (streams.length > 0) {
+      await this.sendRequest({ request: 'configure', streams });
+    }
+  }
+
+  private recordOffer(sdp: string, streams: NegotiatedStream[]): SubscriberOffer {
+    this.isAwaitingAnswer = true;
+    this.streams = streams.filter(({ mid }) => mid !== DUMMY_MID);
+    return {
+      sdp,
+      streams: this.streams.map(({ mid, participantId, source }) => ({ mid, participantId, source })),
+    };
+  }
+}

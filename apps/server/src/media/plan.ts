@@ -1,0 +1,65 @@
+import {
+  MEDIA_SOURCES,
+  selectRoomParticipants,
+  selectScreenPresenterId,
+  selectSelf,
+  type MediaSource,
+  type MeetingState,
+  type Participant,
+  type VideoDemand,
+} from '@xinglin/protocol';
+import { getTrackDirectory } from '../dataPaths';
+import type { MediaPlan, Subscription } from './MediaServer';
+
+// The remote tiles on the first page of a phone's gallery.
+const INITIAL_CAMERA_COUNT = 3;
+
+export const EMPTY_MEDIA_PLAN: MediaPlan = { allowedSources: [], subscriptions: [], trackDirectory: null };
+
+export interface MediaPlanInput {
+  state: MeetingState;
+  sessionRoomId: string | null;
+  /** `null` until the client has reported its tiles. */
+  videoDemand: VideoDemand[] | null;
+  dataDirectory: string;
+}
+
+function listActiveSources(state: MeetingState, participant: Participant): MediaSource[] {
+  const isActive: Record<MediaSource, boolean> = {
+    microphone: !participant.audioMuted,
+    camera: participant.videoOn,
+    screen: selectScreenPresenterId(state) === participant.id,
+  };
+  return MEDIA_SOURCES.filter((source) => isActive[source]);
+}
+
+/** Predicting the first page starts video a round trip before the client could ask for it. */
+function predictVideoDemand(others: Participant[]): VideoDemand[] {
+  return others
+    .slice(0, INITIAL_CAMERA_COUNT)
+    .map(({ id }) => ({ participantId: id, spatialLayer: 0, temporalLayer: 2 }));
+}
+
+export function planMedia({ state, sessionRoomId, videoDemand, dataDirectory }: MediaPlanInput): MediaPlan {
+  const self = selectSelf(state);
+  if (self.state !== 'admitted' || self.roomId !== sessionRoomId) {
+    return EMPTY_MEDIA_PLAN;
+  }
+  const others = selectRoomParticipants(state).filter(({ id }) => id !== self.id);
+  const cameras = videoDemand ?? predictVideoDemand(others);
+  const subscriptions = others.flatMap((other) =>
+    listActiveSources(state, other).flatMap((source): Subscription[] => {
+      if (source !== 'camera') {
+        return [{ participantId: other.id, source, spatialLayer: 2, temporalLayer: 2 }];
+      }
+      const demand = cameras.find(({ participantId }) => participantId === other.id);
+      return demand ? [{ ...demand, source }] : [];
+    }),
+  );
+  const recording = self.roomId === null ? state.recording : null;
+  return {
+    allowedSources: listActiveSources(state, self),
+    subscriptions,
+    trackDirectory: recording && getTrackDirectory(dataDirectory, state.meeting.id, recording.id),
+  };
+}

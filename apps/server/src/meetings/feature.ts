@@ -1,0 +1,26 @@
+import { rm } from 'node:fs/promises';
+import { getMeetingDirectory } from '../dataPaths';
+import type { Feature, Services } from '../feature';
+import { defineJob } from '../jobs/job';
+import { endMeetingIfIdle } from '../lifecycle/meetingStatus';
+import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
+import { pruneMeetingEvents } from '../realtime/outbox';
+import { meetingCommands } from './events';
+import { createMeetingRouter } from './routes';
+
+export function createMeetingsFeature(services: Services): Feature {
+  return {
+    router: createMeetingRouter(services),
+    commands: meetingCommands,
+    readState: ({ meeting }) => Promise.resolve({ invitationToken: meeting.invitationToken }),
+    jobs: {
+      ...defineJob('end_idle_meeting', ({ meetingId }) =>
+        services.runInMeeting(meetingId, endMeetingIfIdle).catch(ignoreDeletedMeeting),
+      ),
+      ...defineJob('delete_meeting_files', ({ meetingId }) =>
+        rm(getMeetingDirectory(services.config.dataDirectory, meetingId), { recursive: true, force: true }),
+      ),
+    },
+    runMaintenance: () => pruneMeetingEvents(services.database),
+  };
+}

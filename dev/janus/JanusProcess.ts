@@ -1,0 +1,101 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { generateToken } from '../../apps/server/src/security/secrets';
+import { findFreePort, waitForPort } from '../ports';
+
+const UNUSED_PLUGINS =
+  'audiobridge duktape echotest lua nosip recordplay sip streaming textroom videocall voicemail';
+const UNUSED_TRANSPORTS = 'http mqtt nanomsg pfunix rabbitmq';
+
+function listLibraries(names: string): string {
+  return names
+    .split(' ')
+    .map((name) => `libjanus_${name}.so`)
+    .join();
+}
+
+function buildConfigFiles(apiSecret: string, port: number, logFile: string): Record<string, string> {
+  const mediaInterface = process.env.XINGLIN_MEDIA_INTERFACE;
+  return {
+    'janus.jcfg': `
+      general: {
+        api_secret = "${apiSecret}"; event_loops = 2; session_timeout = 90; reclaim_session_timeout = 90
+        log_to_file = "${logFile}"; debug_colors = false
+      }
+      media: { rtp_port_range = "20000-29999"; min_nack_queue = 1000; slowlink_threshold = 4 }
+      nat: {
+        ice_lite = true; ice_tcp = true; ignore_mdns = true
+        ${mediaInterface ? `ice_enforce_list = "${mediaInterface}"` : ''}
+      }
+      plugins: { disable = "${listLibraries(UNUSED_PLUGINS)}" }
+      transports: { disable = "${listLibraries(UNUSED_TRANSPORTS)}" }
+      loggers: { disable = "libjanus_jsonlog.so" }`,
+    'janus.transport.websockets.jcfg': `general: { json = "compact"; ws = true; ws_ip = "127.0.0.1"; ws_port = ${port} }`,
+    'janus.plugin.videoroom.jcfg': 'general: { string_ids = true }',
+  };
+}
+
+/** A Janus instance with a temporary configuration, for development and tests. */
+export class JanusProcess {
+  readonly apiSecret = generateToken();
+  private child: ChildProcess | undefined;
+
+  private constructor(
+    private readonly directory: string,
+    private readonly port: number,
+  ) {}
+
+  static async launch(): Promise<JanusProcess> {
+    const janus = new JanusProcess(
+      await mkdtemp(path.join(tmpdir(), 'xinglin-janus-')),
+      await findFreePort(),
+    );
+    for (const [name, content] of Object.entries(
+      buildConfigFiles(janus.apiSecret, janus.port, janus.logFile),
+    )) {
+      await writeFile(path.join(janus.directory, name), `${content}\n`);
+    }
+    await janus.start();
+    return janus;
+  }
+
+  get url(): string {
+    return `ws://127.0.0.1:${this.port}`;
+  }
+
+  get processId(): number | undefined {
+    return this.child?.pid;
+  }
+
+  get logFile(): string {
+    return path.join(this.directory, 'janus.log');
+  }
+
+  async start(): Promise<void> {
+    const child = spawn('janus', ['-F', this.directory, '-C', path.join(this.directory, 'janus.jcfg')], {
+      stdio: 'ignore',
+    });
+    const killChild = (): void => void child.kill('SIGKILL');
+    process.once('exit', killChild);
+    child.once('exit', () => process.off('exit', killChild));
+    this.child = child;
+    await waitForPort(this.port).catch(async (error: unknown) => {
+      throw new Error(`Janus did not start:\n${await readFile(this.logFile, 'utf8')}`, { cause: error });
+    });
+  }
+
+  /** Ends the process as a crash would. `start` runs it again on the same port. */
+  async kill(): Promise<void> {
+    if (this.child?.kill('SIGKILL')) {
+      await once(this.child, 'exit');
+    }
+  }
+
+  async stop(): Promise<void> {
+    await this.kill();
+    await rm(this.directory, { recursive: true, force: true });
+  }
+}
