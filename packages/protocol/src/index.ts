@@ -9,6 +9,7 @@ export * from './layout';
 export * from './media';
 export * from './meetings';
 export * from './messages';
+export * from './names';
 export * from './participants';
 export * from './reactions';
 export * from './realtime';
