@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '@xinglin/protocol';
-import { insertSession } from '../../apps/server/src/accounts/queries';
+import { insertSession, toUser } from '../../apps/server/src/accounts/queries';
 import { createUser } from '../../apps/server/src/accounts/service';
 import { generateToken, hashToken } from '../../apps/server/src/security/secrets';
 import { SEED_HOST } from '../../dev/server/seed';
@@ -20,10 +20,10 @@ async function requestBody(server: TestServer, method, route, options) {
 /** Creates an account that is signed in. */
 export async function createAccount(server: TestServer, fields = {}) {
   const account = { ...SEED_HOST, email: `${randomUUID().slice(0, 8)}@xinglin.test`, ...fields };
-  const { id } = await createUser(server.database, account);
+  const user = toUser(await createUser(server.database, account));
   const token = generateToken();
-  await insertSession(server.database, id, hashToken(token));
-  return { ...account, id, token };
+  await insertSession(server.database, user.id, hashToken(token));
+  return { ...account, id: user.id, user, token };
 }
 
 /** Schedules a meeting that starts now and has no waiting room, unless `fields` say otherwise. */

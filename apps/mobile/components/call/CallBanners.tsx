@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { PermissionBanner } from '@/components/devices/PermissionBanner';
+import { TILE_GAP } from '@/lib/gallery/tileGeometry';
+
+/** The notices and prompts above the stage, most urgent first. Each renders nothing while it does not apply. */
+export function CallBanners(): ReactElement {
+  return (
+    <ScrollView bounces={false} style={styles.scroller} contentContainerStyle={styles.banners}>
+      <ConnectionBanner />
+      <PermissionBanner />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
+  banners: { gap: TILE_GAP, paddingHorizontal: TILE_GAP, paddingBottom: TILE_GAP },
+});

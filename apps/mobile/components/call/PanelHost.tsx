@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { AppText, Column, IconButton, Row, Sheet } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useFormFactor } from '@/hooks/useFormFactor';
+import { useIsModerator } from '@/hooks/useMeetingState';
+import { useAppSelector } from '@/hooks/useStore';
+import { TILE_GAP } from '@/lib/gallery/tileGeometry';
+import { t } from '@/lib/i18n';
+import { colors, radii, sizes, spacing } from '@/lib/theme';
+import { panelClosed } from '@/store/callSlice';
+import { PANELS, type PanelDefinition } from './panels';
+
+/** The open panel, if it belongs at `placement`. A tablet or a phone held sideways has it beside the stage. */
+function useOpenPanel(placement: 'side' | 'sheet'): PanelDefinition | null {
+  const { isTablet, isLandscape } = useFormFactor();
+  const isModerator = useIsModerator();
+  const name = useAppSelector((state) => state.call.openPanel);
+  if (!name || (PANELS[name].isForModerators && !isModerator)) {
+    return null;
+  }
+  return (isTablet || isLandscape ? 'side' : 'sheet') === placement ? PANELS[name] : null;
+}
+
+function Panel({ titleKey, Content }: PanelDefinition): ReactElement {
+  const dispatch = useDispatch();
+  const closePanel = (): void => void dispatch(panelClosed());
+  useBackButton(closePanel);
+  return (
+    <Column role="region" aria-label={t(titleKey)} style={styles.panel}>
+      <Row gap="medium" justify="space-between" style={styles.header}>
+        <AppText variant="sheetTitle" numberOfLines={1}>
+          {t(titleKey)}
+        </AppText>
+        <IconButton icon="x" label={t('common.close')} onPress={closePanel} />
+      </Row>
+      <Content />
+    </Column>
+  );
+}
+
+export function SidePanelHost(): ReactElement | null {
+  const panel = useOpenPanel('side');
+  return (
+    panel && (
+      <View style={styles.sidePanel}>
+        <Panel {...panel} />
+      </View>
+    )
+  );
+}
+
+export function SheetPanelHost(): ReactElement | null {
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const panel = useOpenPanel('sheet');
+  return (
+    panel && (
+      <Sheet key={panel.titleKey} height={panel.height} onClose={() => dispatch(panelClosed())}>
+        <Panel {...panel} />
+        <View style={{ height: insets.bottom }} />
+      </Sheet>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, flexShrink: 1 },
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.small },
+  sidePanel: {
+    width: sizes.sidePanel,
+    marginRight: TILE_GAP,
+    marginBottom: TILE_GAP,
+    paddingTop: spacing.medium,
+    overflow: 'hidden',
+    borderRadius: radii.dialog,
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { TileStage } from '@/components/gallery/TileStage';
+
+export function Stage(): ReactElement {
+  return <TileStage />;
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ParticipantsButton } from '@/components/participants/ParticipantsButton';
+import { Row } from '@/components/ui';
+import { useDeviceToggle } from '@/hooks/useDeviceToggle';
+import { t } from '@/lib/i18n';
+import type { DeviceKind } from '@/lib/media/adapters';
+import { colors, spacing } from '@/lib/theme';
+import { PanelButton, ToolbarButton } from './ToolbarButton';
+
+function DeviceButton({ device, caption }: { device: DeviceKind; caption?: string }): ReactElement {
+  const { isEnabled, ...toggle } = useDeviceToggle(device);
+  return (
+    <ToolbarButton {...toggle} caption={caption ?? toggle.label} appearance={isEnabled ? 'default' : 'off'} />
+  );
+}
+
+export function Toolbar(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Row
+      role="toolbar"
+      justify="center"
+      style={[styles.toolbar, { paddingBottom: Math.max(insets.bottom, spacing.small) }]}
+    >
+      <DeviceButton device="microphone" />
+      <DeviceButton device="camera" caption={t('devices.camera')} />
+      <ParticipantsButton />
+      <PanelButton panel="more" icon="more-horizontal" caption={t('call.more')} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    paddingTop: spacing.small,
+    paddingHorizontal: spacing.tiny,
+    backgroundColor: colors.callToolbar,
+  },
+});

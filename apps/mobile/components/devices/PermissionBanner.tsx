@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui';
+import { useAdapters } from '@/context/ServicesContext';
+import { useAppSelector } from '@/hooks/useStore';
+import { t } from '@/lib/i18n';
+import { DEVICE_KINDS } from '@/lib/media/adapters';
+import { showErrorToast } from '@/lib/toasts';
+
+export function PermissionBanner(): ReactElement | null {
+  const { openSystemSettings } = useAdapters();
+  const permissions = useAppSelector((state) => state.devices.permissions);
+  const [firstDenied, secondDenied] = DEVICE_KINDS.filter((device) => permissions[device] === 'denied');
+  if (!firstDenied) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="alert-triangle"
+      message={t(secondDenied ? 'devices.bothDenied' : `devices.${firstDenied}Denied`)}
+      action={{
+        label: t('devices.openSettings'),
+        onPress: () => void openSystemSettings().catch(showErrorToast),
+      }}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/ui';
+import { useActiveMeeting } from '@/context/ActiveMeetingContext';
+import { useAdapters } from '@/context/ServicesContext';
+import { useCameraStream } from '@/hooks/useCameraStream';
+import { useParticipant } from '@/hooks/useMeetingState';
+import { useAppSelector, useStoreValue } from '@/hooks/useStore';
+import { colors } from '@/lib/theme';
+import { TileFrame } from './TileFrame';
+import { TileLabel } from './TileLabel';
+
+const MAX_AVATAR_SIZE = 72;
+
+interface VideoTileProps {
+  participantId: string;
+  width: number;
+  height: number;
+  /** A tile that is mounted off screen receives no video. */
+  isVisible: boolean;
+}
+
+export const VideoTile = memo(function VideoTile({
+  participantId,
+  width,
+  height,
+  isVisible,
+}: VideoTileProps): ReactElement | null {
+  const { VideoView } = useAdapters().media;
+  const { media, grant } = useActiveMeeting();
+  const participant = useParticipant(participantId);
+  const stream = useCameraStream(participantId, isVisible ? Math.max(width, height) : null);
+  const isSpeaking = useStoreValue(media.speakingIds, (speakingIds) => speakingIds.includes(participantId));
+  const isMirrored = useAppSelector(
+    (state) => participantId === grant.participantId && state.devices.cameraFacing === 'front',
+  );
+  if (!participant) {
+    return null;
+  }
+  return (
+    <View role="figure" aria-label={participant.displayName} style={[styles.tile, { width, height }]}>
+      {stream ? (
+        <VideoView stream={stream} width={width} height={height} fit="cover" isMirrored={isMirrored} />
+      ) : (
+        <Avatar name={participant.displayName} size={Math.min(MAX_AVATAR_SIZE, height * 0.4)} isSolid />
+      )}
+      <TileFrame width={width} height={height} isSpeaking={isSpeaking} />
+      <TileLabel participant={participant} isSpeaking={isSpeaking} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.callTile },
+});

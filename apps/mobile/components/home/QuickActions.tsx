@@ -1,0 +1,70 @@
+import type { User } from '@xinglin/protocol';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Card,
+  Column,
+  IconDisc,
+  Row,
+  Spinner,
+  Touchable,
+  ErrorBanner,
+  type IconName,
+} from '@/components/ui';
+import { useMeetNow } from '@/hooks/queries/meetings';
+import { t } from '@/lib/i18n';
+import { navigationRef, returnToTab } from '@/lib/navigation';
+import { sizes, spacing } from '@/lib/theme';
+
+interface QuickActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  isLoading?: boolean;
+}
+
+function QuickAction({ icon, label, onPress, isLoading }: QuickActionProps): ReactElement {
+  return (
+    <Touchable label={label} disabled={isLoading} onPress={onPress} style={styles.action}>
+      <Card gap="small" align="center" style={styles.card}>
+        <Column justify="center" style={styles.icon}>
+          {isLoading ? <Spinner /> : <IconDisc name={icon} />}
+        </Column>
+        <AppText variant="captionStrong" isCentered>
+          {label}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function QuickActions({ user }: { user: User }): ReactElement {
+  const meetNow = useMeetNow();
+  const startMeeting = (): void => meetNow.mutate(t('home.meetNowTitle', { name: user.displayName }));
+  return (
+    <Column gap="medium">
+      <Row gap="medium" align="stretch">
+        <QuickAction
+          icon="video"
+          label={t('home.meetNow')}
+          isLoading={meetNow.isPending}
+          onPress={startMeeting}
+        />
+        <QuickAction
+          icon="plus"
+          label={t('home.schedule')}
+          onPress={() => navigationRef.navigate('MeetingEditor')}
+        />
+        <QuickAction icon="calendar" label={t('meetings.title')} onPress={() => returnToTab('MyMeetings')} />
+      </Row>
+      {meetNow.error && <ErrorBanner error={meetNow.error} onRetry={startMeeting} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1 },
+  card: { flexGrow: 1, paddingHorizontal: spacing.tiny, paddingVertical: 14 },
+  icon: { height: sizes.touchTarget },
+});

@@ -1,0 +1,101 @@
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useFormFactor } from '@/hooks/useFormFactor';
+import { useStoreValue } from '@/hooks/useStore';
+import {
+  dismissOverlay,
+  overlayStore,
+  type DialogRequest,
+  type MenuRequest,
+  type Overlay,
+} from '@/lib/dialogs';
+import { t } from '@/lib/i18n';
+import { colors, radii, spacing } from '@/lib/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ActionRow } from './ListRow';
+import { Column } from './Stack';
+
+function runAction(action: { onPress: () => void }): void {
+  // Dismissing first lets the action open another overlay.
+  dismissOverlay();
+  action.onPress();
+}
+
+function DialogContent({ title, message, actions }: DialogRequest): ReactElement {
+  return (
+    <>
+      <AppText variant="cardTitle">{title}</AppText>
+      <AppText style={styles.message}>{message}</AppText>
+      {actions.map((action) => (
+        <Button key={action.label} {...action} onPress={() => runAction(action)} />
+      ))}
+    </>
+  );
+}
+
+function MenuContent({ title, actions }: MenuRequest): ReactElement {
+  return (
+    <>
+      <AppText variant="cardTitle" numberOfLines={2}>
+        {title}
+      </AppText>
+      <Column>
+        {actions
+          .filter((action) => action !== false)
+          .map(({ label, ...action }, index) => (
+            <ActionRow key={index} title={label} {...action} onPress={() => runAction(action)} />
+          ))}
+      </Column>
+    </>
+  );
+}
+
+function OverlayCard({ overlay }: { overlay: Overlay }): ReactElement {
+  const { isTablet } = useFormFactor();
+  useBackButton(dismissOverlay);
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Animated.View entering={FadeIn.duration(140)} style={styles.scrim}>
+      <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismissOverlay} />
+      <SafeAreaView style={[styles.frame, overlay.kind === 'menu' && !isTablet && styles.bottomFrame]}>
+        <Column role="dialog" aria-modal aria-label={overlay.title} style={styles.card}>
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            {overlay.kind === 'dialog' ? <DialogContent {...overlay} /> : <MenuContent {...overlay} />}
+            <Button variant="tonal" label={t('common.cancel')} onPress={dismissOverlay} />
+          </ScrollView>
+        </Column>
+      </SafeAreaView>
+    </Animated.View>
+  );
+}
+
+/** Not a `Modal`, because iOS cannot present a picker or the share sheet while one is closing. */
+export function OverlayHost(): ReactElement | null {
+  const overlay = useStoreValue(overlayStore, (value) => value);
+  return overlay && <OverlayCard overlay={overlay} />;
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.card,
+    pointerEvents: 'box-none',
+  },
+  bottomFrame: { justifyContent: 'flex-end' },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 420,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.small, padding: spacing.gutter },
+  message: { marginBottom: spacing.medium },
+});

@@ -1,0 +1,14 @@
+import { Spinner as GluestackSpinner } from '@gluestack-ui/themed';
+import type { ReactElement } from 'react';
+import { t } from '@/lib/i18n';
+import { colors, type ColorName } from '@/lib/theme';
+
+export function Spinner({
+  color = 'primary',
+  size = 'small',
+}: {
+  color?: ColorName;
+  size?: 'small' | 'large';
+}): ReactElement {
+  return <GluestackSpinner color={colors[color]} size={size} aria-label={t('common.loading')} />;
+}

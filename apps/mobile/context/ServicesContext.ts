@@ -1,0 +1,17 @@
+import { createContext, use } from 'react';
+import type { Adapters } from '@/lib/adapters';
+import type { AppServices } from '@/lib/services';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error('useServices requires a ServicesContext provider');
+  }
+  return services;
+}
+
+export function useAdapters(): Adapters {
+  return useServices().adapters;
+}

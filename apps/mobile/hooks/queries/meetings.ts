@@ -1,0 +1,106 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import type {
+  HostedMeeting,
+  JoinGrant,
+  MeetingInput,
+  MeetingPeriod,
+  Page,
+  ResolveRequest,
+} from '@xinglin/protocol';
+import { useServices } from '@/context/ServicesContext';
+import { openMeeting } from '@/lib/meeting/openMeeting';
+import { ACCOUNT_QUERY_KEY } from '@/lib/queryClient';
+import type { AppServices } from '@/lib/services';
+
+const MEETINGS_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'meetings'];
+const REFETCH_INTERVAL_MS = 30_000;
+
+function invalidateLists({ queryClient }: AppServices): void {
+  void queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+}
+
+async function startMeeting(services: AppServices, meetingId: string): Promise<void> {
+  const { installationId } = services.store.getState().identity;
+  const { data: grant } = await services.account.api.post<JoinGrant>(`/meetings/${meetingId}/start`, {
+    installationId,
+  });
+  openMeeting(services, grant, grant.meeting.hostName);
+}
+
+/** `isVisible` keeps the list refreshing while its screen is in front. */
+export function useMeetings(
+  period: MeetingPeriod,
+  isVisible: boolean,
+): UseInfiniteQueryResult<HostedMeeting[]> {
+  const { api } = useServices().account;
+  return useInfiniteQuery({
+    queryKey: [...MEETINGS_QUERY_KEY, period],
+    queryFn: async ({ pageParam: cursor }) =>
+      (await api.get<Page<HostedMeeting>>('/meetings', { params: { period, cursor } })).data,
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    refetchInterval: isVisible && REFETCH_INTERVAL_MS,
+  });
+}
+
+/** Creates a meeting, or updates the one with `meetingId`. */
+export function useSaveMeeting(
+  meetingId: string | undefined,
+): UseMutationResult<HostedMeeting, Error, MeetingInput> {
+  const services = useServices();
+  const { api } = services.account;
+  return useMutation({
+    mutationFn: async (input) => {
+      const response = meetingId
+        ? await api.put<HostedMeeting>(`/meetings/${meetingId}`, input)
+        : await api.post<HostedMeeting>('/meetings', input);
+      return response.data;
+    },
+    onSettled: () => invalidateLists(services),
+  });
+}
+
+export function useDeleteMeeting(): UseMutationResult<unknown, Error, string> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (meetingId) => services.account.api.delete(`/meetings/${meetingId}`),
+    onSettled: () => invalidateLists(services),
+  });
+}
+
+export function useStartMeeting(): UseMutationResult<void, Error, string> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (meetingId) => startMeeting(services, meetingId),
+    onSettled: () => invalidateLists(services),
+  });
+}
+
+/** Creates a meeting with the given title and starts it. */
+export function useMeetNow(): UseMutationResult<void, Error, string> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async (title) => {
+      const input: MeetingInput = { title, startAt: new Date().toISOString() };
+      const { data: meeting } = await services.account.api.post<HostedMeeting>('/meetings', input);
+      await startMeeting(services, meeting.id);
+    },
+    onSettled: () => invalidateLists(services),
+  });
+}
+
+export function useResolveMeeting(): UseMutationResult<JoinGrant, Error, ResolveRequest> {
+  const { account, store } = useServices();
+  return useMutation({
+    mutationFn: async (request) => {
+      const { installationId } = store.getState().identity;
+      return (await account.api.post<JoinGrant>('/meetings/resolve', { ...request, installationId })).data;
+    },
+  });
+}

@@ -1,0 +1,85 @@
+import { selectSelf } from '@xinglin/protocol';
+import { AppState } from 'react-native';
+import { deviceToggled } from '@/store/devicesSlice';
+import { t } from '../i18n';
+import type { DeviceKind } from '../media/adapters';
+import type { ActiveMeeting } from '../meeting/ActiveMeeting';
+import type { AppServices } from '../services';
+import { showToast } from '../toasts';
+import type { Unsubscribe } from '../ValueStore';
+import { recheckDeniedPermissions } from './permissions';
+
+const REPORT_RETRY_DELAY_MS = 1000;
+
+/** Keeps the media session and the server in step with the devices that the user has turned on. */
+export function startDeviceController(meeting: ActiveMeeting, services: AppServices): Unsubscribe[] {
+  const { media, socket } = meeting;
+  const { store } = services;
+  let isReporting = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function disableDevice(device: DeviceKind): void {
+    store.dispatch(deviceToggled({ device, isEnabled: false }));
+  }
+
+  function finishReport(): void {
+    isReporting = false;
+    reportDevices();
+  }
+
+  function reportDevices(): void {
+    const { microphone, camera } = store.getState().devices.enabled;
+    const self = selectSelf(meeting.getState());
+    const isCurrent = self.audioMuted === !microphone && self.videoOn === camera;
+    if (isCurrent || isReporting || self.state === 'prejoin' || !socket.isConnected) {
+      return;
+    }
+    isReporting = true;
+    // Only the changed field is sent, so that a camera toggle cannot undo a moderator's concurrent mute.
+    const change = self.audioMuted === microphone ? { audioMuted: !microphone } : { videoOn: camera };
+    socket.sendCommand('participant.setDevices', change).then(finishReport, () => {
+      retryTimer = setTimeout(finishReport, REPORT_RETRY_DELAY_MS);
+    });
+  }
+
+  function applyDevices(): void {
+    const { devices, preferences } = store.getState();
+    media.setOriginalAudio(preferences.originalAudio);
+    media.setMuted(!devices.enabled.microphone);
+    media.setCamera(devices.enabled.camera ? devices.cameraFacing : null);
+    if (selectSelf(meeting.getState()).state === 'admitted') {
+      media.join();
+    }
+    reportDevices();
+  }
+
+  /** A moderator may have muted this participant while the socket was down. */
+  function adoptServerMute(): void {
+    const self = selectSelf(meeting.getState());
+    if (!socket.isConnected && self.state !== 'prejoin' && self.audioMuted) {
+      disableDevice('microphone');
+    }
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      void recheckDeniedPermissions(services);
+    }
+  });
+
+  return [
+    store.subscribe(applyDevices),
+    meeting.onStateChange(applyDevices),
+    meeting.onEvent('meeting.snapshot', adoptServerMute),
+    meeting.onEvent('participant.muted', ({ moderatorName }) => {
+      disableDevice('microphone');
+      showToast(t('devices.mutedBy', { name: moderatorName }));
+    }),
+    media.onCaptureFailed((device) => {
+      disableDevice(device);
+      showToast(t(`devices.${device}Failed`), 'danger');
+    }),
+    () => appStateSubscription.remove(),
+    () => clearTimeout(retryTimer),
+  ];
+}

@@ -1,0 +1,32 @@
+import { defineMessages } from '../defineMessages';
+
+export const deviceMessages = defineMessages({
+  mute: { en: 'Mute', zh: '静音' },
+  unmute: { en: 'Unmute', zh: '解除静音' },
+  camera: { en: 'Camera', zh: '摄像头' },
+  turnCameraOn: { en: 'Turn camera on', zh: '开启摄像头' },
+  turnCameraOff: { en: 'Turn camera off', zh: '关闭摄像头' },
+  cameraIsOff: { en: 'Your camera is off', zh: '摄像头已关闭' },
+  switchCamera: { en: 'Switch camera', zh: '切换摄像头' },
+  originalAudio: { en: 'Original audio', zh: '原声模式' },
+  originalAudioHint: { en: 'Turns off noise suppression', zh: '关闭降噪，保留心肺音等细节' },
+  cameraDenied: {
+    en: 'Camera access is off, so others cannot see you.',
+    zh: '未开启摄像头权限，对方看不到您。',
+  },
+  microphoneDenied: {
+    en: 'Microphone access is off, so others cannot hear you.',
+    zh: '未开启麦克风权限，对方听不到您。',
+  },
+  bothDenied: { en: 'Camera and microphone access are off.', zh: '未开启摄像头和麦克风权限。' },
+  openSettings: { en: 'Open settings', zh: '去设置' },
+  cameraFailed: {
+    en: 'The camera could not start. Another app may be using it.',
+    zh: '摄像头无法启动，可能正被其他应用占用。',
+  },
+  microphoneFailed: {
+    en: 'The microphone could not start. Another app may be using it.',
+    zh: '麦克风无法启动，可能正被其他应用占用。',
+  },
+  mutedBy: { en: '%{name} muted you', zh: '%{name}已将您静音' },
+});

@@ -1,0 +1,22 @@
+import { defineMessages } from '../defineMessages';
+
+export const homeMessages = defineMessages({
+  tab: { en: 'Home', zh: '首页' },
+  morning: { en: 'Good morning', zh: '上午好' },
+  afternoon: { en: 'Good afternoon', zh: '下午好' },
+  evening: { en: 'Good evening', zh: '晚上好' },
+  guestTitle: { en: 'Consult a specialist', zh: '远程会诊，专家连线' },
+  guestHint: {
+    en: 'Talk face to face and go through scans together. All you need is the meeting number.',
+    zh: '视频沟通，同屏阅片。凭会议号即可加入。',
+  },
+  hostTitle: { en: 'Hosting?', zh: '需要主持会诊？' },
+  hostHint: { en: 'Schedule and record meetings', zh: '登录后可预约和录制会议' },
+  meetNow: { en: 'Meet now', zh: '快速会议' },
+  meetNowTitle: { en: '%{name}’s consultation', zh: '%{name}的会诊' },
+  schedule: { en: 'Schedule', zh: '预约会议' },
+  upNext: { en: 'Up next', zh: '即将开始' },
+  seeAll: { en: 'See all', zh: '查看全部' },
+  nothingScheduled: { en: 'Nothing scheduled', zh: '暂无会议安排' },
+  nothingScheduledHint: { en: 'Meetings that you schedule appear here.', zh: '您预约的会议将显示在这里。' },
+});

@@ -1,0 +1,60 @@
+import type { ReadableStore, Unsubscribe } from '../ValueStore';
+import type { CameraFacing, DeviceKind } from './adapters';
+import type { LocalCapture, LocalStreams } from './capture/LocalCapture';
+import type { MediaTransport, RemoteStreams } from './transport/MediaTransport';
+
+/** The audio and video of one participation: what the device captures, and the transport that carries it. */
+export class MediaSession {
+  readonly localStreams: ReadableStore<LocalStreams>;
+  readonly remoteStreams: ReadableStore<RemoteStreams>;
+  /** In the order in which they started speaking. */
+  readonly speakingIds: ReadableStore<string[]>;
+
+  constructor(
+    private readonly capture: LocalCapture,
+    readonly transport: MediaTransport,
+  ) {
+    this.localStreams = capture.streams;
+    this.remoteStreams = transport.remoteStreams;
+    this.speakingIds = transport.speakingIds;
+    capture.streams.subscribe(() => transport.sendStreams(capture.streams.getValue()));
+  }
+
+  /** Starts capturing. Until then the transport is connected but carries nothing. */
+  join(): void {
+    this.capture.updateSettings({ isActive: true });
+  }
+
+  setMuted(isMuted: boolean): void {
+    this.capture.updateSettings({ isMuted });
+  }
+
+  /** `null` turns the camera off. */
+  setCamera(cameraFacing: CameraFacing | null): void {
+    this.capture.updateSettings({ cameraFacing });
+  }
+
+  setOriginalAudio(originalAudio: boolean): void {
+    this.capture.updateSettings({ originalAudio });
+    this.transport.setOriginalAudio(originalAudio);
+  }
+
+  /** Resolves to `false` if the user declines. `localStreams.screen` returns to `null` when capture ends. */
+  shareScreen(): Promise<boolean> {
+    return this.capture.startScreenCapture();
+  }
+
+  stopScreenShare(): void {
+    this.capture.stopScreenCapture();
+  }
+
+  onCaptureFailed(listener: (device: DeviceKind) => void): Unsubscribe {
+    this.capture.on('failed', listener);
+    return () => this.capture.off('failed', listener);
+  }
+
+  leave(): void {
+    this.transport.close();
+    this.capture.close();
+  }
+}

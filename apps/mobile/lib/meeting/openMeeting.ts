@@ -1,0 +1,43 @@
+import type { CloseReason, JoinGrant } from '@xinglin/protocol';
+import { meetingClosed, meetingOpened } from '@/store/meetingActions';
+import { dismissOverlay } from '../dialogs';
+import { navigationRef, returnToTab } from '../navigation';
+import { ACCOUNT_QUERY_KEY } from '../queryClient';
+import type { AppServices } from '../services';
+import { ActiveMeeting } from './ActiveMeeting';
+import { MEETING_CONTROLLERS } from './controllers';
+
+function exitMeetingScreen({ meeting }: JoinGrant, reason: CloseReason): void {
+  dismissOverlay();
+  // Back on Pre-join has left the screen already, and the error boundary unmounts the navigator.
+  if (!navigationRef.isReady() || navigationRef.getCurrentRoute()?.name !== 'Meeting') {
+    return;
+  }
+  returnToTab('Home');
+  if (reason === 'expired') {
+    navigationRef.navigate('Join', { invitation: { number: meeting.number }, isExpired: true });
+  }
+}
+
+/** Connects with the grant and shows the meeting's screen until the participation closes. */
+export function openMeeting(services: AppServices, grant: JoinGrant, displayName: string): void {
+  const { store, queryClient, activeMeeting } = services;
+  const participation = { meetingId: grant.meeting.id, participantId: grant.participantId };
+  activeMeeting.getValue()?.leave();
+  store.dispatch(meetingOpened(participation));
+
+  const meeting = new ActiveMeeting(services, grant, displayName);
+  const subscriptions = MEETING_CONTROLLERS.flatMap((startController) => startController(meeting, services));
+  meeting.onClose((reason) => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    activeMeeting.setValue(null);
+    store.dispatch(meetingClosed({ ...participation, reason }));
+    queryClient.removeQueries({ queryKey: meeting.queryKey });
+    void queryClient.invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+    exitMeetingScreen(grant, reason);
+  });
+
+  meeting.socket.connect();
+  activeMeeting.setValue(meeting);
+  navigationRef.navigate('Meeting');
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import type { MediaAdapters } from '@/lib/media/adapters';
+import { LocalCapture } from '@/lib/media/capture/LocalCapture';
+import { MediaSession } from '@/lib/media/MediaSession';
+import { createTestTransport } from './createTestTransport';
+
+function createEmptyStream() {
+  return { getTracks: () => [], getVideoTracks: () => [] };
+}
+
+export function createTestMediaAdapters(): MediaAdapters {
+  const capture = {
+    getUserMedia: async () => createEmptyStream(),
+    captureScreen: async () => createEmptyStream(),
+    stopCapture: jest.fn(),
+  };
+  return {
+    createSession: (channel) => new MediaSession(new LocalCapture(capture), createTestTransport(channel)),
+    requestPermission: jest.fn(async () => true),
+    hasPermission: jest.fn(async () => true),
+    VideoView: ({ isMirrored }) => <View testID={isMirrored ? 'mirrored-video' : 'video'} />,
+    CameraPreview: () => <View testID="camera-preview" />,
+  };
+}

@@ -1,0 +1,108 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { App } from '@/app/App';
+import type { Adapters } from '@/lib/adapters';
+import { dismissOverlay } from '@/lib/dialogs';
+import * as servicesModule from '@/lib/services';
+import { buildMeetingState, buildParticipant } from '../support/builders';
+import { createTestAdapters } from './createTestAdapters';
+import { FakeSocketServer } from './FakeSocketServer';
+
+const USER = { id: 'user-1', displayName: 'Dr Chen Wei', email: 'chen@hospital.example', hospital: null };
+
+export function setWindowSize(width, height) {
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+class TestApp {
+  server: FakeSocketServer;
+  adapters: Adapters;
+
+  async launch() {
+    render(<App adapters={this.adapters} />);
+    await screen.findByRole('button', { name: 'Join a meeting' });
+  }
+
+  async restart() {
+    // redux-persist writes on a timer.
+    await act(() => sleep(50));
+    screen.unmount();
+    await this.launch();
+  }
+
+  async launchSignedIn() {
+    await this.adapters.secureStorage.setItem(
+      'session',
+      JSON.stringify({ sessionToken: 'token', user: USER }),
+    );
+    await this.launch();
+  }
+
+  async submitJoinForm(number = '12345678901', name = 'Dr Lin') {
+    await pressButton('Join a meeting');
+    await fillField('Meeting number', number);
+    await fillField('Your name', name);
+    await pressButton('Join');
+  }
+
+  async openPrejoin({ meeting, selfId } = buildMeetingState()) {
+    this.server.state = buildMeetingState({
+      meeting,
+      participants: [buildParticipant({ id: selfId, state: 'prejoin' })],
+    });
+    this.server.setResponse('POST /meetings/resolve', {
+      participantId: selfId,
+      participantToken: 'token',
+      meeting,
+    });
+    await this.launch();
+    await this.submitJoinForm();
+    await screen.findByRole('button', { name: 'Join meeting' });
+  }
+
+  /** Launches the app and joins. `state` is the snapshot that follows the tap on Join meeting. */
+  async joinMeeting(state = buildMeetingState()) {
+    await this.openPrejoin(state);
+    this.server.stateAfterJoin = state;
+    await pressButton('Join meeting');
+    await screen.findByRole('button', { name: 'Leave' });
+  }
+}
+
+/** Gives each test of the file a new installation on a phone, and a new fake server. */
+export function setUpApp() {
+  const app = new TestApp();
+  const createServices = jest.spyOn(servicesModule, 'createServices');
+
+  beforeEach(async () => {
+    await AsyncStorage.clear();
+    setWindowSize(390, 844);
+    app.server = new FakeSocketServer();
+    await app.server.start();
+    app.adapters = createTestAdapters(app.server.url);
+  });
+
+  // The services outlive the component tree, and would keep their sockets and timers.
+  afterEach(async () => {
+    for (const { value } of createServices.mock.results) {
+      const { activeMeeting, queryClient } = await value;
+      activeMeeting.getValue()?.leave();
+      queryClient.clear();
+    }
+    createServices.mockClear();
+    dismissOverlay();
+    await app.server.stop();
+  });
+
+  return app;
+}
