@@ -62,6 +62,14 @@ export class JanusProcess {
     return janus;
   }
 
+  /** For tests and benchmarks, which must not bind the machine's real interface. */
+  static launchInNamespace(): Promise<JanusProcess> {
+    if (!process.env.XINGLIN_MEDIA_INTERFACE) {
+      throw new Error('XINGLIN_MEDIA_INTERFACE is not set: run this through dev/janus/run-in-namespace.sh');
+    }
+    return JanusProcess.launch();
+  }
+
   get url(): string {
     return `ws://127.0.0.1:${this.port}`;
   }
