@@ -1,0 +1,3 @@
+import { createBrowserConfig } from '../browser/config';
+
+export default createBrowserConfig('e2e');
