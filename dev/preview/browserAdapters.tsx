@@ -5,7 +5,9 @@ import type { Adapters, DateTimePickerProps } from '@/lib/adapters';
 import { language, t } from '@/lib/i18n';
 import { colors, radii, spacing } from '@/lib/theme';
 import { showToast } from '@/lib/toasts';
+import { browserFileAdapters } from './files/browserFileAdapters';
 import { browserMediaAdapters } from './media/browserMediaAdapters';
+import { browserRecordingAdapters } from './recordings/browserRecordingAdapters';
 import { previewSettings } from './settings';
 
 const TEXT = {
@@ -51,5 +53,7 @@ export const browserAdapters: Adapters = {
     showToast(TEXT.copied);
   },
   DateTimePicker: BrowserDateTimePicker,
+  files: browserFileAdapters,
+  recordings: browserRecordingAdapters,
   media: browserMediaAdapters,
 };

@@ -1,5 +1,7 @@
 import type { Adapters } from '@/lib/adapters';
+import { createTestFileAdapters } from './createTestFileAdapters';
 import { createTestMediaAdapters } from './createTestMediaAdapters';
+import { createTestRecordingAdapters } from './createTestRecordingAdapters';
 
 export function createTestAdapters(serverUrl): Adapters {
   const secrets = new Map();
@@ -13,6 +15,8 @@ export function createTestAdapters(serverUrl): Adapters {
     openSystemSettings: jest.fn(async () => undefined),
     shareText: jest.fn(async () => undefined),
     DateTimePicker: () => null,
+    files: createTestFileAdapters(),
+    recordings: createTestRecordingAdapters(),
     media: createTestMediaAdapters(),
   };
 }

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
+import type { FileAdapters } from './files/adapters';
 import type { MediaAdapters } from './media/adapters';
+import type { RecordingAdapters } from './recordings/adapters';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -22,5 +24,7 @@ export interface Adapters {
   shareText: (text: string) => Promise<void>;
   /** Mounted while the user is choosing. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  files: FileAdapters;
+  recordings: RecordingAdapters;
   media: MediaAdapters;
 }

@@ -2,8 +2,10 @@ import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
 import type { Adapters } from '@/lib/adapters';
+import { nativeFileAdapters } from './files/nativeFileAdapters';
 import { nativeMediaAdapters } from './media/nativeMediaAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeRecordingAdapters } from './recordings/nativeRecordingAdapters';
 
 // Readable during a call on a locked phone, and left out of backups.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -30,5 +32,7 @@ export const nativeAdapters: Adapters = {
     await Share.share({ message });
   },
   DateTimePicker: NativeDateTimePicker,
+  files: nativeFileAdapters,
+  recordings: nativeRecordingAdapters,
   media: nativeMediaAdapters,
 };

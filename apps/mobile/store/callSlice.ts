@@ -2,7 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CloseReason } from '@xinglin/protocol';
 import { meetingClosed, meetingOpened } from './meetingActions';
 
-export type PanelName = 'details' | 'more' | 'participants';
+export type PanelName =
+  | 'background'
+  | 'breakouts'
+  | 'chat'
+  | 'details'
+  | 'hostControls'
+  | 'more'
+  | 'participants'
+  | 'reactions'
+  | 'share';
 
 interface CallState {
   openPanel: PanelName | null;

@@ -1,19 +1,25 @@
 import { combineReducers, configureStore, type Store } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { callReducer } from './callSlice';
+import { chatReducer } from './chatSlice';
 import { connectionReducer } from './connectionSlice';
 import { devicesReducer } from './devicesSlice';
 import { galleryReducer } from './gallerySlice';
 import { identityReducer } from './identitySlice';
+import { layoutReducer } from './layoutSlice';
 import { preferencesReducer } from './preferencesSlice';
+import { shareReducer } from './shareSlice';
 
 const rootReducer = combineReducers({
   call: callReducer,
+  chat: chatReducer,
   connection: connectionReducer,
   devices: devicesReducer,
   gallery: galleryReducer,
   identity: identityReducer,
+  layout: layoutReducer,
   preferences: preferencesReducer,
+  share: shareReducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,16 +1,30 @@
 import { createAccountsFeature } from './accounts/feature';
+import { createBreakoutsFeature } from './breakouts/feature';
+import { createChatFeature } from './chat/feature';
 import type { Database } from './database/pool';
 import type { Feature, ServerDependencies, Services } from './feature';
+import { createFilesFeature } from './files/feature';
+import { createLayoutFeature } from './layout/feature';
 import { createMediaFeature } from './media/feature';
 import { createMeetingsFeature } from './meetings/feature';
 import { createParticipantsFeature } from './participants/feature';
+import { createReactionsFeature } from './reactions/feature';
 import { createMeetingRunner } from './realtime/meetingTransaction';
+import { createRecordingsFeature } from './recordings/feature';
+import { createSharesFeature } from './shares/feature';
 
 const FEATURE_FACTORIES: ((services: Services) => Feature)[] = [
   createAccountsFeature,
   createMeetingsFeature,
   createParticipantsFeature,
   createMediaFeature,
+  createBreakoutsFeature,
+  createChatFeature,
+  createLayoutFeature,
+  createReactionsFeature,
+  createFilesFeature,
+  createSharesFeature,
+  createRecordingsFeature,
 ];
 
 export function createFeatures(

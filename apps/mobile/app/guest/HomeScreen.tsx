@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import markImage from '@/assets/mark.png';
+import { ReturnToMeetingCard } from '@/components/connection/ReturnToMeetingCard';
 import { CloseReasonBanner } from '@/components/home/CloseReasonBanner';
 import { HeroCard } from '@/components/home/HeroCard';
 import { QuickActions } from '@/components/home/QuickActions';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
           />
         </Row>
         <CloseReasonBanner />
+        <ReturnToMeetingCard />
         <HeroCard user={user} />
         {user ? <QuickActions user={user} /> : <SignInCard />}
         {user && <UpNext />}

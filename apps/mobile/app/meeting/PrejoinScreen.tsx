@@ -6,6 +6,7 @@ import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { DevicePreview } from '@/components/devices/DevicePreview';
 import { MediaOptions } from '@/components/devices/MediaOptions';
 import { PermissionBanner } from '@/components/devices/PermissionBanner';
+import { RecordingNotice } from '@/components/recordings/RecordingNotice';
 import { AppText, Button, Column, ErrorBanner, IconButton, Page, Row } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
 import { useServices } from '@/context/ServicesContext';
@@ -63,6 +64,7 @@ export function PrejoinScreen(): ReactElement {
           <Column isFlexible>
             <ScrollView contentContainerStyle={styles.options}>
               <ConnectionBanner />
+              <RecordingNotice />
               <PermissionBanner />
               {!isSideBySide && preview}
               <MediaOptions />

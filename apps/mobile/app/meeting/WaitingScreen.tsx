@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { RecordingNotice } from '@/components/recordings/RecordingNotice';
 import {
   AppText,
   Badge,
@@ -49,6 +50,7 @@ export function WaitingScreen(): ReactElement {
         }
       >
         <ConnectionBanner />
+        <RecordingNotice />
         <Column gap="medium" align="center">
           {!isShort && <WaitingIllustration />}
           <AppText variant="hero" isCentered numberOfLines={3}>

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { BreakoutBanner } from '@/components/breakouts/BreakoutBanner';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { PermissionBanner } from '@/components/devices/PermissionBanner';
+import { ArrivalBanner } from '@/components/participants/ArrivalBanner';
+import { ShareBanner } from '@/components/share/ShareBanner';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 
 /** The notices and prompts above the stage, most urgent first. Each renders nothing while it does not apply. */
@@ -9,6 +12,9 @@ export function CallBanners(): ReactElement {
   return (
     <ScrollView bounces={false} style={styles.scroller} contentContainerStyle={styles.banners}>
       <ConnectionBanner />
+      <ShareBanner />
+      <ArrivalBanner />
+      <BreakoutBanner />
       <PermissionBanner />
     </ScrollView>
   );

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { QualityIndicator } from '@/components/connection/QualityIndicator';
+import { AudioRouteButton } from '@/components/devices/AudioRouteButton';
+import { RecordingIndicator } from '@/components/recordings/RecordingIndicator';
 import { AppText, Button, Icon, Row, Touchable } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useServerClock } from '@/hooks/useClock';
@@ -28,6 +31,7 @@ export function CallHeader(): ReactElement {
   useBackButton(showPrompt);
   return (
     <Row gap="medium" style={styles.header}>
+      <AudioRouteButton />
       <Touchable
         label={`${title}, ${t('call.details')}`}
         style={styles.title}
@@ -41,6 +45,8 @@ export function CallHeader(): ReactElement {
         </Row>
         <Row gap="small">
           <ElapsedTime />
+          <RecordingIndicator />
+          <QualityIndicator />
         </Row>
       </Touchable>
       <Button

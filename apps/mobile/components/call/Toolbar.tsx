@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChatButton } from '@/components/chat/ChatButton';
 import { ParticipantsButton } from '@/components/participants/ParticipantsButton';
+import { ReactionsButton } from '@/components/reactions/ReactionsButton';
+import { ShareButton } from '@/components/share/ShareButton';
 import { Row } from '@/components/ui';
 import { useDeviceToggle } from '@/hooks/useDeviceToggle';
 import { t } from '@/lib/i18n';
@@ -26,7 +29,10 @@ export function Toolbar(): ReactElement {
     >
       <DeviceButton device="microphone" />
       <DeviceButton device="camera" caption={t('devices.camera')} />
+      <ShareButton />
+      <ChatButton />
       <ParticipantsButton />
+      <ReactionsButton />
       <PanelButton panel="more" icon="more-horizontal" caption={t('call.more')} />
     </Row>
   );

@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TileConnection } from '@/components/connection/TileConnection';
+import { TileReaction } from '@/components/reactions/TileReaction';
 import { Avatar } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
 import { useAdapters } from '@/context/ServicesContext';
@@ -44,6 +46,8 @@ export const VideoTile = memo(function VideoTile({
       ) : (
         <Avatar name={participant.displayName} size={Math.min(MAX_AVATAR_SIZE, height * 0.4)} isSolid />
       )}
+      <TileConnection participantId={participantId} />
+      <TileReaction participantId={participantId} />
       <TileFrame width={width} height={height} isSpeaking={isSpeaking} />
       <TileLabel participant={participant} isSpeaking={isSpeaking} />
     </View>

@@ -28,11 +28,9 @@ export function buildVideoDemand(tiles: VisibleTile[]): VideoDemand[] {
   for (const { participantId, size } of tiles) {
     sizesByParticipantId.set(participantId, Math.max(size, sizesByParticipantId.get(participantId) ?? 0));
   }
-  return [...sizesByParticipantId]
-    .slice(0, MAX_VIDEO_SUBSCRIPTION_COUNT)
-    .map(([participantId, size]) => ({
-      participantId,
-      spatialLayer: selectSpatialLayer(size),
-      temporalLayer: 2,
-    }));
+  return [...sizesByParticipantId].slice(0, MAX_VIDEO_SUBSCRIPTION_COUNT).map(([participantId, size]) => ({
+    participantId,
+    spatialLayer: selectSpatialLayer(size),
+    temporalLayer: 2,
+  }));
 }

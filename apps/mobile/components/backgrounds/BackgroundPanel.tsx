@@ -1,0 +1,3 @@
+export function BackgroundPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BreakoutBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BreakoutsPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChatButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AudioOnlyRow(): null {
+  return null;
+}

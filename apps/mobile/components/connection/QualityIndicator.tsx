@@ -1,0 +1,3 @@
+export function QualityIndicator(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReturnToMeetingCard(): null {
+  return null;
+}

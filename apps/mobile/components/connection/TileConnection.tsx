@@ -1,0 +1,3 @@
+export function TileConnection(_props: { participantId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AudioRouteButton(): null {
+  return null;
+}

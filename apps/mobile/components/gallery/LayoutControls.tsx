@@ -1,0 +1,3 @@
+export function LayoutControls(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HostControlsPanel(): null {
+  return null;
+}

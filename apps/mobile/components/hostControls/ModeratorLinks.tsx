@@ -1,0 +1,3 @@
+export function ModeratorLinks(): null {
+  return null;
+}

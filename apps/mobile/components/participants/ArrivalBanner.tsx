@@ -1,0 +1,3 @@
+export function ArrivalBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReactionsButton(): null {
+  return null;
+}

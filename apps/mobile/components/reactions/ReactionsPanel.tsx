@@ -1,0 +1,3 @@
+export function ReactionsPanel(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TileReaction(_props: { participantId: string }): null {
+  return null;
+}

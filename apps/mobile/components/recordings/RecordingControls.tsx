@@ -1,0 +1,3 @@
+export function RecordingControls(): null {
+  return null;
+}

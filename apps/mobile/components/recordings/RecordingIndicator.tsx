@@ -1,0 +1,3 @@
+export function RecordingIndicator(): null {
+  return null;
+}

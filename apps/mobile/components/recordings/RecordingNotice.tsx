@@ -1,0 +1,3 @@
+export function RecordingNotice(): null {
+  return null;
+}

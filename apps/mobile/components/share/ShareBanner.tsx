@@ -1,0 +1,3 @@
+export function ShareBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SharePanel(): null {
+  return null;
+}

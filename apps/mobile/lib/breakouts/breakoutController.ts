@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '../ValueStore';
+
+export function startBreakoutController(): Unsubscribe[] {
+  return [];
+}

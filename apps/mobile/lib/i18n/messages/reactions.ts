@@ -1,0 +1,5 @@
+import { defineMessages } from '../defineMessages';
+
+export const reactionMessages = defineMessages({
+  title: { en: 'Reactions', zh: '表情' },
+});

@@ -1,0 +1,3 @@
+import type { RecordingAdapters } from '@/lib/recordings/adapters';
+
+export const nativeRecordingAdapters: RecordingAdapters = {};

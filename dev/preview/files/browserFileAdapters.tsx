@@ -1,0 +1,3 @@
+import type { FileAdapters } from '@/lib/files/adapters';
+
+export const browserFileAdapters: FileAdapters = {};

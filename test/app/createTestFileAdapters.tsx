@@ -1,0 +1,5 @@
+import type { FileAdapters } from '@/lib/files/adapters';
+
+export function createTestFileAdapters(): FileAdapters {
+  return {};
+}

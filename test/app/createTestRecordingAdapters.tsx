@@ -1,0 +1,5 @@
+import type { RecordingAdapters } from '@/lib/recordings/adapters';
+
+export function createTestRecordingAdapters(): RecordingAdapters {
+  return {};
+}
