@@ -19,6 +19,13 @@ export const participantMessages = defineMessages({
   speaking: { en: 'Speaking', zh: '正在发言' },
   cameraOn: { en: 'Camera on', zh: '摄像头已开启' },
   cameraOff: { en: 'Camera off', zh: '摄像头已关闭' },
+  muteAll: { en: 'Mute all', zh: '全体静音' },
+  muteAllTitle: { en: 'Mute everyone else?', zh: '将其他人全部静音？' },
+  muteAllMessage: {
+    en: 'This applies to the room you are in. People can unmute themselves.',
+    zh: '仅对您所在的会场生效，参会者可自行解除静音。',
+  },
+  mutedAll: { en: 'Everyone else is muted', zh: '已全体静音' },
 });
 
 export const participantErrorMessages = defineMessages({
