@@ -1,0 +1,12 @@
+import type { BreakoutRoom, BreakoutState } from '@xinglin/protocol';
+import { t } from '../i18n';
+
+export function formatRoomName({ name }: BreakoutRoom): string {
+  return t('breakouts.roomName', { name });
+}
+
+/** The localized name of a room. A `roomId` of `null` is the main room. */
+export function selectRoomName({ breakout }: BreakoutState, roomId: string | null): string {
+  const room = breakout?.rooms.find(({ id }) => id === roomId);
+  return room ? formatRoomName(room) : t('breakouts.mainRoom');
+}
