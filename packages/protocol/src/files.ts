@@ -1,1 +1,55 @@
-export type FileErrorCode = never;
+import { upsertById, type EventReducers } from './messages';
+
+export const MAX_FILE_MEGABYTES = 50;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+/** Applies to one PDF, and to the photos of one share item. */
+export const MAX_PAGE_COUNT = 500;
+/** Applies to a photo, and to each image inside a PDF. */
+export const MAX_IMAGE_MEGAPIXELS = 110;
+/** A longer name is shortened, not refused. */
+export const MAX_FILE_NAME_LENGTH = 120;
+
+export type FileErrorCode =
+  | 'file_too_large'
+  | 'file_type_unsupported'
+  | 'file_damaged'
+  | 'file_password_protected'
+  | 'file_page_limit_exceeded'
+  | 'file_pixel_limit_exceeded'
+  | 'file_processing_failed'
+  | 'upload_quota_exceeded'
+  | 'storage_full';
+
+export type FileKind = 'pdf' | 'image';
+
+/** Each page is served as a small `preview` and as a full-resolution `detail` image. */
+export const PAGE_VARIANTS = ['preview', 'detail'] as const;
+export type PageVariant = (typeof PAGE_VARIANTS)[number];
+
+/** A completed upload. Its ID is the last segment of its tus URL. */
+export interface UploadedFile {
+  id: string;
+  /** A `ready` file can be shared. */
+  status: 'processing' | 'ready' | 'failed';
+  errorCode: FileErrorCode | null;
+}
+
+export interface FileState {
+  /** The viewer's own completed uploads, oldest first. */
+  uploadedFiles: UploadedFile[];
+}
+
+export interface FileEvents {
+  /** Sent only to the uploader. */
+  'file.state': UploadedFile;
+}
+
+export const fileEventReducers: EventReducers<FileState, FileEvents> = {
+  'file.state': ({ uploadedFiles }, file) => ({ uploadedFiles: upsertById(uploadedFiles, file) }),
+};
+
+export const UPLOADS_PATH = '/uploads';
+
+export function getPageUrlPath(itemId: string, pageIndex: number, variant: PageVariant): string {
+  return `/share-items/${itemId}/pages/${pageIndex}/${variant}`;
+}
