@@ -4,6 +4,7 @@ import { createChatFeature } from './chat/feature';
 import type { Database } from './database/pool';
 import type { Feature, ServerDependencies, Services } from './feature';
 import { createFilesFeature } from './files/feature';
+import { createInvitationsFeature } from './invitations/feature';
 import { createLayoutFeature } from './layout/feature';
 import { createMediaFeature } from './media/feature';
 import { createMeetingsFeature } from './meetings/feature';
@@ -16,6 +17,7 @@ import { createSharesFeature } from './shares/feature';
 const FEATURE_FACTORIES: ((services: Services) => Feature)[] = [
   createAccountsFeature,
   createMeetingsFeature,
+  createInvitationsFeature,
   createParticipantsFeature,
   createMediaFeature,
   createBreakoutsFeature,

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+  useReanimatedKeyboardAnimation,
+} from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { AppText, Column, IconButton, Row, Sheet } from '@/components/ui';
@@ -27,15 +33,21 @@ function useOpenPanel(placement: 'side' | 'sheet'): PanelDefinition | null {
 function Panel({ titleKey, Content }: PanelDefinition): ReactElement {
   const dispatch = useDispatch();
   const closePanel = (): void => void dispatch(panelClosed());
+  const { isShort } = useFormFactor();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // Above the keyboard, a phone held sideways has room for the header or for a field, not for both.
+  const isHeaderHidden = isShort && isKeyboardVisible;
   useBackButton(closePanel);
   return (
     <Column role="region" aria-label={t(titleKey)} style={styles.panel}>
-      <Row gap="medium" justify="space-between" style={styles.header}>
-        <AppText variant="sheetTitle" numberOfLines={1}>
-          {t(titleKey)}
-        </AppText>
-        <IconButton icon="x" label={t('common.close')} onPress={closePanel} />
-      </Row>
+      {!isHeaderHidden && (
+        <Row gap="medium" justify="space-between" style={styles.header}>
+          <AppText variant="sheetTitle" numberOfLines={1}>
+            {t(titleKey)}
+          </AppText>
+          <IconButton icon="x" label={t('common.close')} onPress={closePanel} />
+        </Row>
+      )}
       <Content />
     </Column>
   );
@@ -45,22 +57,30 @@ export function SidePanelHost(): ReactElement | null {
   const panel = useOpenPanel('side');
   return (
     panel && (
-      <View style={styles.sidePanel}>
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.sidePanel}>
         <Panel {...panel} />
-      </View>
+      </KeyboardAvoidingView>
     )
   );
 }
 
+/** Not a `KeyboardAvoidingView`, which would measure its position while the sheet is still sliding in. */
+function SheetBottomInset(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  // This is a translation, and so negative while the keyboard is open.
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: Math.max(bottom, -keyboardOffset.value) }));
+  return <Animated.View style={style} />;
+}
+
 export function SheetPanelHost(): ReactElement | null {
   const dispatch = useDispatch();
-  const insets = useSafeAreaInsets();
   const panel = useOpenPanel('sheet');
   return (
     panel && (
       <Sheet key={panel.titleKey} height={panel.height} onClose={() => dispatch(panelClosed())}>
         <Panel {...panel} />
-        <View style={{ height: insets.bottom }} />
+        <SheetBottomInset />
       </Sheet>
     )
   );

@@ -2,6 +2,41 @@ import { defineMessages } from '../defineMessages';
 
 export const chatMessages = defineMessages({
   title: { en: 'Chat', zh: '聊天' },
+  unread: { en: '%{count} unread', zh: '%{count} 条未读' },
+  emptyTitle: { en: 'No messages yet', zh: '暂无消息' },
+  emptyHint: {
+    en: 'Write to everyone in this room, or privately to one person.',
+    zh: '可发送给本会场的所有人，也可以私聊。',
+  },
+  to: { en: 'To', zh: '发送给' },
+  sendTo: { en: 'Send to %{name}', zh: '发送给%{name}' },
+  everyone: { en: 'Everyone', zh: '所有人' },
+  private: { en: 'Private', zh: '私聊' },
+  message: { en: 'Message', zh: '输入消息' },
+  send: { en: 'Send', zh: '发送' },
+  length: { en: '%{length} / %{maxLength}', zh: '%{length} / %{maxLength}' },
+  tooLong: {
+    en: 'Up to %{maxLength} characters. This message has %{length}.',
+    zh: '最多 %{maxLength} 字，当前 %{length} 字。',
+  },
+  recipientLeft: {
+    en: '%{name} is no longer in this room. Choose who to send to.',
+    zh: '%{name}已不在本会场，请重新选择发送对象。',
+  },
+  you: { en: 'You', zh: '我' },
+  onlyToYou: { en: 'Only to you', zh: '私聊给我' },
+  onlyTo: { en: 'Only to %{name}', zh: '私聊给%{name}' },
+  sending: { en: 'Sending…', zh: '发送中…' },
+  unsent: { en: 'Not sent yet', zh: '未发送' },
+  failed: { en: 'Could not send. %{reason}', zh: '发送失败：%{reason}' },
+  copy: { en: 'Copy', zh: '复制' },
+  copied: { en: 'Message copied', zh: '已复制' },
+  replyPrivately: { en: 'Reply privately', zh: '私聊回复' },
+  discard: { en: 'Discard', zh: '删除' },
+  showLatest: { en: 'Latest messages', zh: '回到最新消息' },
 });
 
-export const chatErrorMessages = defineMessages({});
+export const chatErrorMessages = defineMessages({
+  chat_room_left: { en: 'It was written for a room that you have left.', zh: '您已离开该消息所属的会场。' },
+  chat_recipient_left: { en: 'The recipient is no longer in this room.', zh: '对方已不在本会场。' },
+});

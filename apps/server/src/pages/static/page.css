@@ -120,3 +120,24 @@ input {
   font-size: 0.8125rem;
   text-align: center;
 }
+
+.notice {
+  padding: 12px 16px;
+  border: 1px solid #bfdbfe;
+  border-radius: 14px;
+  color: #1e40af;
+  background: #eff6ff;
+}
+
+.meeting-number {
+  text-align: center;
+}
+
+.meeting-number strong {
+  display: block;
+  color: var(--heading);
+  font-size: 1.75rem;
+  font-weight: 800;
+  font-variant-numeric: tabular-nums;
+  user-select: all;
+}
