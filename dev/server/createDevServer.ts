@@ -6,8 +6,10 @@ import { readConfig, type Environment } from '../../apps/server/src/config';
 import { createServer, type RunningServer } from '../../apps/server/src/createServer';
 import { createLogger } from '../../apps/server/src/logger';
 import { JanusMediaServer } from '../../apps/server/src/media/janus/JanusMediaServer';
+import { FfmpegRecordingComposer } from '../../apps/server/src/recordings/composer/FfmpegRecordingComposer';
 import { generateToken } from '../../apps/server/src/security/secrets';
 import { FakeMediaServer } from './FakeMediaServer';
+import { FakeRecordingComposer } from './FakeRecordingComposer';
 
 export interface DevServerOptions {
   /** Settings as in `.env.example`. Without `JANUS_URLS`, the server gets the fake media. */
@@ -39,6 +41,8 @@ export function createDevServer({ settings, previewUrl }: DevServerOptions): Pro
     app.use(cors({ origin: previewUrl, exposedHeaders: '*', maxAge: 600 }), removeIsolationHeaders);
     signInRedirectUris.push(`${previewUrl}/${SIGN_IN_REDIRECT_PATH}`);
   }
-  const mediaServer = settings.JANUS_URLS ? new JanusMediaServer(config, logger) : new FakeMediaServer();
-  return createServer({ config, logger, mediaServer, signInRedirectUris }, app);
+  const media = settings.JANUS_URLS
+    ? { mediaServer: new JanusMediaServer(config, logger), recordingComposer: new FfmpegRecordingComposer() }
+    : { mediaServer: new FakeMediaServer(), recordingComposer: new FakeRecordingComposer() };
+  return createServer({ config, logger, ...media, signInRedirectUris }, app);
 }

@@ -7,12 +7,14 @@ import type { MediaServer } from './media/MediaServer';
 import type { RequestHandlers } from './realtime/Connection';
 import type { CommandHandlers, MeetingHooks } from './realtime/context';
 import type { MeetingRunner } from './realtime/meetingTransaction';
+import type { RecordingComposer } from './recordings/RecordingComposer';
 
 /** What an entry point constructs and passes to `createServer`. */
 export interface ServerDependencies {
   config: Config;
   logger: Logger;
   mediaServer: MediaServer;
+  recordingComposer: RecordingComposer;
   /** The addresses to which the sign-in page may send an authorization code. */
   signInRedirectUris: string[];
 }

@@ -4,6 +4,7 @@ import { createServer } from './createServer';
 import { readEnvironment } from './environment';
 import { createLogger } from './logger';
 import { JanusMediaServer } from './media/janus/JanusMediaServer';
+import { FfmpegRecordingComposer } from './recordings/composer/FfmpegRecordingComposer';
 import { runEntryPoint, stopOnSignal } from './startup';
 
 await runEntryPoint(async () => {
@@ -13,6 +14,7 @@ await runEntryPoint(async () => {
     config,
     logger,
     mediaServer: new JanusMediaServer(config, logger),
+    recordingComposer: new FfmpegRecordingComposer(),
     signInRedirectUris: [`${APP_URL_SCHEME}://${SIGN_IN_REDIRECT_PATH}`],
   });
   stopOnSignal(server.stop);

@@ -1,5 +1,33 @@
-import type { Feature } from '../feature';
+import { isModerator } from '@xinglin/protocol';
+import type { Feature, Services } from '../feature';
+import { defineJob } from '../jobs/job';
+import { startAutoRecording, stopActiveRecording } from './capture';
+import { deleteRecordingFiles, deleteRecordingSources } from './cleanup';
+import { logPresenceChange } from './eventLog';
+import { recordingCommands } from './events';
+import { monitorRecording, restartMonitors } from './monitor';
+import { processRecording } from './processing';
+import { readRecordingState } from './state';
 
-export function createRecordingsFeature(): Feature {
-  return {};
+export function createRecordingsFeature(services: Services): Feature {
+  return {
+    commands: recordingCommands,
+    readPublicState: async (context) => ({ recording: (await readRecordingState(context)).recording }),
+    readState: async (context, viewer) => (isModerator(viewer) ? readRecordingState(context) : {}),
+    onRoomEntered: startAutoRecording,
+    onParticipantChanged: logPresenceChange,
+    onMeetingEnded: stopActiveRecording,
+    jobs: {
+      ...defineJob('monitor_recording', (payload) => monitorRecording(services, payload)),
+      ...defineJob('delete_recording_sources', (payload) => deleteRecordingSources(services, payload)),
+      ...defineJob('delete_recording_files', (payload) => deleteRecordingFiles(services, payload)),
+    },
+    jobPool: {
+      concurrency: 1,
+      jobs: defineJob('process_recording', (payload, { abortSignal }) =>
+        processRecording(services, payload, abortSignal),
+      ),
+    },
+    runMaintenance: () => restartMonitors(services),
+  };
 }

@@ -5,6 +5,13 @@ import type { MediaPlan, MediaSessionRecord } from '../MediaServer';
 import type { PluginRequester } from './room';
 import { getRoomName } from './room';
 
+// An encoder sends a keyframe only every few minutes. In a recorded track, the interval bounds both the damage
+// from a lost packet and the cost of a seek. A screen's keyframes are large, so they are rarer.
+const RECORDING_KEYFRAME_INTERVALS: { source: MediaSource; intervalMs: number }[] = [
+  { source: 'camera', intervalMs: 10_000 },
+  { source: 'screen', intervalMs: 30_000 },
+];
+
 export function getSourceMid(source: MediaSource): string {
   return String(MEDIA_SOURCES.indexOf(source));
 }
@@ -14,6 +21,8 @@ export class JanusPublisher {
   // `undefined` means unknown, as after a resume.
   private appliedSources: string | undefined;
   private appliedTrackDirectory: string | null | undefined;
+  private keyframeTimers: NodeJS.Timeout[] = [];
+  private isDetached = false;
 
   constructor(
     private readonly sendRequest: PluginRequester,
@@ -47,6 +56,26 @@ export class JanusPublisher {
     await this.sendRequest({ request: 'configure', keyframe: true });
   }
 
+  detach(): void {
+    this.isDetached = true;
+    this.stopKeyframeTimers();
+  }
+
+  private stopKeyframeTimers(): void {
+    this.keyframeTimers.forEach((timer) => clearInterval(timer));
+  }
+
+  private startKeyframeTimers(): void {
+    this.keyframeTimers = RECORDING_KEYFRAME_INTERVALS.map(({ source, intervalMs }) => {
+      const request = { request: 'configure', streams: [{ mid: getSourceMid(source), keyframe: true }] };
+      // The session's keepalive reports a handle that no longer responds.
+      return setInterval(
+        () => void this.sendRequest(request).catch(() => this.stopKeyframeTimers()),
+        intervalMs,
+      ).unref();
+    });
+  }
+
   private async allowSources(allowedSources: MediaSource[]): Promise<void> {
     if (this.appliedSources === allowedSources.join()) {
       return;
@@ -63,11 +92,15 @@ export class JanusPublisher {
     if (this.appliedTrackDirectory === trackDirectory) {
       return;
     }
+    this.stopKeyframeTimers();
     // Janus opens files only when `record` changes to true. It appends `-audio-0.mjr` or `-video-N.mjr`.
     await this.sendRequest({ request: 'configure', record: false });
     if (trackDirectory) {
       const filename = path.join(trackDirectory, `${this.session.participantId}_${randomUUID()}`);
       await this.sendRequest({ request: 'configure', record: true, filename });
+      if (!this.isDetached) {
+        this.startKeyframeTimers();
+      }
     }
     this.appliedTrackDirectory = trackDirectory;
   }

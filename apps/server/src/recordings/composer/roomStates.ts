@@ -1,0 +1,60 @@
+import type { Stroke } from '@xinglin/protocol';
+import type { RecordingEvent, SharedPage } from '../RecordingComposer';
+
+// A page that is flicked past, or a step of a zoom, is not drawn.
+const SETTLE_DURATION_MS = 300;
+
+export interface Person {
+  participantId: string;
+  displayName: string;
+}
+
+export interface PresenceState {
+  offsetMs: number;
+  /** Both are in order of first arrival. */
+  present: Person[];
+  absent: Person[];
+}
+
+export interface ScenePage extends SharedPage {
+  strokes: Stroke[];
+}
+
+export interface ShareState {
+  offsetMs: number;
+  screenPresenterId?: string;
+  page?: ScenePage;
+}
+
+export function listPresenceStates(events: RecordingEvent[]): PresenceState[] {
+  const entries = new Map<string, { person: Person; isPresent: boolean }>();
+  const listPeople = (isPresent: boolean): Person[] =>
+    [...entries.values()].filter((entry) => entry.isPresent === isPresent).map(({ person }) => person);
+  return events
+    .filter((event) => event.kind === 'presence')
+    .map(({ offsetMs, participantId, displayName, isPresent }) => {
+      entries.set(participantId, { person: { participantId, displayName }, isPresent });
+      return { offsetMs, present: listPeople(true), absent: listPeople(false) };
+    });
+}
+
+export function listShareStates(events: RecordingEvent[]): ShareState[] {
+  const strokesById = new Map<string, Stroke>();
+  const states: ShareState[] = [];
+  for (const event of events) {
+    if (event.kind === 'stroke') {
+      strokesById.set(event.stroke.id, event.stroke);
+    } else if (event.kind === 'share') {
+      const { offsetMs, content } = event;
+      if (content?.kind === 'page') {
+        const strokes = content.strokeIds.flatMap((id) => strokesById.get(id) ?? []);
+        states.push({ offsetMs, page: { ...content, strokes } });
+      } else {
+        states.push({ offsetMs, screenPresenterId: content?.presenterId });
+      }
+    }
+  }
+  return states.filter(
+    ({ offsetMs }, index) => (states[index + 1]?.offsetMs ?? Infinity) - offsetMs >= SETTLE_DURATION_MS,
+  );
+}

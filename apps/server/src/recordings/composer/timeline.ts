@@ -1,0 +1,130 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { RecordingEvent } from '../RecordingComposer';
+import type { Clip } from './clips';
+import {
+  listPresenceStates,
+  listShareStates,
+  type Person,
+  type ScenePage,
+  type ShareState,
+} from './roomStates';
+import type { SpeakerTurn } from './speakers';
+
+export const FRAME_RATE = 25;
+export const FRAME_DURATION_MS = 1000 / FRAME_RATE;
+const MIN_DURATION_MS = 1000;
+
+export interface Interval {
+  startMs: number;
+  endMs: number;
+}
+
+interface Picture {
+  speaker: Person | undefined;
+  camera: Clip | undefined;
+  screen: Clip | undefined;
+  page: ScenePage | undefined;
+  isSharing: boolean;
+}
+
+/** An interval of whole frames during which the same sources are shown. */
+export type Scene = Interval & Picture;
+
+export interface TimelineInput {
+  /** From start to stop. */
+  durationMs: number;
+  events: RecordingEvent[];
+  /** Ordered by `startMs`. */
+  clips: Clip[];
+  speakerTurns: SpeakerTurn[];
+}
+
+function roundUpToFrame(offsetMs: number): number {
+  return Math.ceil(offsetMs / FRAME_DURATION_MS) * FRAME_DURATION_MS;
+}
+
+function findStateAt<State extends { offsetMs: number }>(
+  states: State[],
+  offsetMs: number,
+): State | undefined {
+  return states.findLast((state) => state.offsetMs <= offsetMs);
+}
+
+/** A screen that does not change sends no frames, so its latest clip is shown past its end. */
+function findScreenClip(clips: Clip[], share: ShareState, offsetMs: number): Clip | undefined {
+  return clips.findLast(
+    ({ track, startMs, endMs }) =>
+      track.source === 'screen' &&
+      track.participantId === share.screenPresenterId &&
+      startMs <= offsetMs &&
+      endMs > share.offsetMs,
+  );
+}
+
+/** The latest speaker who is still there, or else the first person to have arrived. */
+function selectSpeaker(
+  candidates: Person[],
+  speakerTurns: SpeakerTurn[],
+  offsetMs: number,
+): Person | undefined {
+  const findCandidate = (turn: SpeakerTurn | undefined): Person | undefined =>
+    candidates.find(({ participantId }) => participantId === turn?.participantId);
+  return (
+    findCandidate(speakerTurns.findLast((turn) => turn.offsetMs <= offsetMs && findCandidate(turn))) ??
+    candidates[0]
+  );
+}
+
+/** Decides what each frame shows. The scenes are contiguous, and omit a final period with nobody in the room. */
+export function planTimeline({ durationMs, events, clips, speakerTurns }: TimelineInput): Scene[] {
+  const presenceStates = listPresenceStates(events);
+  const shareStates = listShareStates(events);
+
+  function getPicture(offsetMs: number): Picture {
+    const playing = clips.filter(({ startMs, endMs }) => startMs <= offsetMs && offsetMs < endMs);
+    const { present = [], absent = [] } = findStateAt(presenceStates, offsetMs) ?? {};
+    // Media outlives the socket.
+    const stillSending = absent.filter(({ participantId }) =>
+      playing.some(({ track }) => track.participantId === participantId),
+    );
+    const speaker = selectSpeaker([...present, ...stillSending], speakerTurns, offsetMs);
+    const share = findStateAt(shareStates, offsetMs);
+    return {
+      speaker,
+      camera: playing.findLast(
+        ({ track }) => track.source === 'camera' && track.participantId === speaker?.participantId,
+      ),
+      screen: share && findScreenClip(clips, share, offsetMs),
+      page: share?.page,
+      isSharing: Boolean(share?.page ?? share?.screenPresenterId),
+    };
+  }
+
+  const lastPresence = presenceStates.at(-1);
+  const emptySinceMs = lastPresence?.present.length === 0 ? lastPresence.offsetMs : durationMs;
+  const activityEndMs = clips.reduce((latestMs, { endMs }) => Math.max(latestMs, endMs), emptySinceMs);
+  const endMs = roundUpToFrame(Math.max(MIN_DURATION_MS, Math.min(durationMs, activityEndMs)));
+  const changeOffsets = [
+    ...[...presenceStates, ...shareStates, ...speakerTurns].map(({ offsetMs }) => offsetMs),
+    ...clips.flatMap((clip) => [clip.startMs, clip.endMs]),
+  ]
+    .map(roundUpToFrame)
+    .filter((offsetMs) => offsetMs > 0 && offsetMs < endMs);
+
+  const cuts = [0, ...new Set(changeOffsets)]
+    .sort((first, second) => first - second)
+    .map((startMs) => ({ startMs, picture: getPicture(startMs) }))
+    .filter(({ picture }, index, all) => !isDeepStrictEqual(picture, all[index - 1]?.picture));
+  return cuts.map(({ startMs, picture }, index) => ({
+    ...picture,
+    startMs,
+    endMs: cuts[index + 1]?.startMs ?? endMs,
+  }));
+}
+
+export function splitInterval<Item extends Interval>(item: Item, maxDurationMs: number): Item[] {
+  return Array.from({ length: Math.ceil((item.endMs - item.startMs) / maxDurationMs) }, (_value, index) => {
+    const startMs = item.startMs + index * maxDurationMs;
+    return { ...item, startMs, endMs: Math.min(startMs + maxDurationMs, item.endMs) };
+  });
+}

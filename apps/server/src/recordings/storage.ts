@@ -1,0 +1,56 @@
+import { access, constants, mkdir, rm, statfs } from 'node:fs/promises';
+import path from 'node:path';
+import type { RecordingFailureReason } from '@xinglin/protocol';
+import type { Config } from '../config';
+import { getRecordingDirectory, getTrackDirectory } from '../dataPaths';
+
+// Janus does not report a failed write, so recording has to stop before the disk is full.
+const MIN_FREE_BYTE_COUNT = 256 * 1024 * 1024;
+
+export interface RecordingPaths {
+  directory: string;
+  trackDirectory: string;
+  /** Holds one directory for each processing attempt. */
+  attemptsDirectory: string;
+  videoPath: string;
+  thumbnailPath: string;
+}
+
+export function getRecordingPaths(
+  { dataDirectory }: Config,
+  meetingId: string,
+  recordingId: string,
+): RecordingPaths {
+  const directory = getRecordingDirectory(dataDirectory, meetingId, recordingId);
+  return {
+    directory,
+    trackDirectory: getTrackDirectory(dataDirectory, meetingId, recordingId),
+    attemptsDirectory: path.join(directory, 'attempts'),
+    videoPath: path.join(directory, 'video.mp4'),
+    thumbnailPath: path.join(directory, 'thumbnail.jpg'),
+  };
+}
+
+export async function isStorageFull(directory: string): Promise<boolean> {
+  const { bavail, bsize } = await statfs(directory);
+  return bavail * bsize < MIN_FREE_BYTE_COUNT;
+}
+
+/** Creates `trackDirectory` if it is missing, and returns the reason why it cannot take tracks, if any. */
+export async function prepareTrackDirectory(
+  trackDirectory: string,
+): Promise<RecordingFailureReason | undefined> {
+  try {
+    await mkdir(trackDirectory, { recursive: true });
+    await access(trackDirectory, constants.W_OK);
+    return (await isStorageFull(trackDirectory)) ? 'storage_full' : undefined;
+  } catch (error) {
+    const hasNoSpace = error instanceof Error && 'code' in error && error.code === 'ENOSPC';
+    return hasNoSpace ? 'storage_full' : 'storage_unavailable';
+  }
+}
+
+/** Retries, because a process that is being stopped may still create a file in `directory`. */
+export function deleteDirectory(directory: string): Promise<void> {
+  return rm(directory, { recursive: true, force: true, maxRetries: 5 });
+}
