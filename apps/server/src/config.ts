@@ -1,14 +1,22 @@
 import path from 'node:path';
+import { DEFAULT_POOL_SIZE } from './database/pool';
 import { StartupError } from './startup';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 10;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
+const PROCESS_ROLES = ['all', 'web', 'jobs'] as const;
+const MAX_PORT = 65_535;
+// Each pool of job workers keeps one connection for LISTEN.
+const MIN_POOL_SIZE = 6;
 
 export type Environment = Record<string, string | undefined>;
 
 export interface Config {
   databaseUrl: string;
+  databasePoolSize: number;
+  /** Whether the process serves clients, runs jobs, or does both. */
+  processRole: (typeof PROCESS_ROLES)[number];
   host: string;
   port: number;
   /** The origin at which phones reach the server. */
@@ -19,6 +27,7 @@ export interface Config {
   janusUrls: string[];
   janusApiSecret: string;
   turn: { urls: string[]; secret: string } | null;
+  metrics: { host: string; port: number } | null;
   logLevel: string;
 }
 
@@ -46,10 +55,15 @@ function readUrlList(environment: Environment, name: string, protocols: string[]
   return values.map((value) => parseUrl(name, value, protocols, example));
 }
 
-function readInteger(environment: Environment, name: string, defaultValue: number, maximum: number): number {
+function readInteger(
+  environment: Environment,
+  name: string,
+  defaultValue: number,
+  [minimum, maximum]: [number, number],
+): number {
   const value = readText(environment, name) ?? String(defaultValue);
-  if (!/^\d+$/.test(value) || Number(value) > maximum) {
-    throw createSettingError(name, value, `an integer from 0 to ${maximum}`);
+  if (!/^\d+$/.test(value) || Number(value) < minimum || Number(value) > maximum) {
+    throw createSettingError(name, value, `an integer from ${minimum} to ${maximum}`);
   }
   return Number(value);
 }
@@ -74,12 +88,23 @@ function readDataDirectory(environment: Environment): string {
   return path.resolve(value);
 }
 
-function readLogLevel(environment: Environment): string {
-  const value = readText(environment, 'LOG_LEVEL')?.toLowerCase() ?? 'info';
-  if (!LOG_LEVELS.includes(value)) {
-    throw createSettingError('LOG_LEVEL', value, `one of ${LOG_LEVELS.join(', ')}`);
+function readChoice<Choice extends string>(
+  environment: Environment,
+  name: string,
+  choices: readonly Choice[],
+  defaultValue: Choice,
+): Choice {
+  const value = readText(environment, name)?.toLowerCase() ?? defaultValue;
+  const choice = choices.find((candidate) => candidate === value);
+  if (!choice) {
+    throw createSettingError(name, value, `one of ${choices.join(', ')}`);
   }
-  return value;
+  return choice;
+}
+
+function readMetrics(environment: Environment): Config['metrics'] {
+  const port = readInteger(environment, 'METRICS_PORT', 0, [0, MAX_PORT]);
+  return port === 0 ? null : { host: readText(environment, 'METRICS_HOST') ?? '127.0.0.1', port };
 }
 
 function readTurn(environment: Environment): Config['turn'] {
@@ -97,20 +122,30 @@ export function readDatabaseUrl(environment: Environment): string {
   return readUrl(environment, 'DATABASE_URL', ['postgres:', 'postgresql:'], example);
 }
 
+export function readPublicUrl(environment: Environment): string {
+  const example = 'https://meet.hospital.example';
+  const url = new URL(readUrl(environment, 'PUBLIC_URL', ['http:', 'https:'], example));
+  if (url.pathname !== '/') {
+    throw createSettingError('PUBLIC_URL', url.href, `a URL without a path, such as ${example}`);
+  }
+  return url.origin;
+}
+
 export function readConfig(environment: Environment): Config {
   return {
     databaseUrl: readDatabaseUrl(environment),
+    databasePoolSize: readInteger(environment, 'DATABASE_POOL_SIZE', DEFAULT_POOL_SIZE, [MIN_POOL_SIZE, 200]),
+    processRole: readChoice(environment, 'PROCESS_ROLE', PROCESS_ROLES, 'all'),
     host: readText(environment, 'HOST') ?? '127.0.0.1',
-    port: readInteger(environment, 'PORT', 4000, 65_535),
-    publicUrl: new URL(
-      readUrl(environment, 'PUBLIC_URL', ['http:', 'https:'], 'https://meet.hospital.example'),
-    ).origin,
-    trustedProxyCount: readInteger(environment, 'TRUSTED_PROXY_COUNT', 0, 5),
+    port: readInteger(environment, 'PORT', 4000, [0, MAX_PORT]),
+    publicUrl: readPublicUrl(environment),
+    trustedProxyCount: readInteger(environment, 'TRUSTED_PROXY_COUNT', 0, [0, 5]),
     dataDirectory: readDataDirectory(environment),
     signingSecret: readSecret(environment, 'SIGNING_SECRET'),
     janusUrls: readUrlList(environment, 'JANUS_URLS', ['ws:', 'wss:', 'ws+unix:'], 'ws://127.0.0.1:8188'),
     janusApiSecret: readSecret(environment, 'JANUS_API_SECRET'),
     turn: readTurn(environment),
-    logLevel: readLogLevel(environment),
+    metrics: readMetrics(environment),
+    logLevel: readChoice(environment, 'LOG_LEVEL', LOG_LEVELS, 'info'),
   };
 }

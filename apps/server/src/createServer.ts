@@ -9,6 +9,8 @@ import { connectDatabase } from './database/pool';
 import type { ServerDependencies, Services } from './feature';
 import { mountRoutes } from './http/mountRoutes';
 import { startJobRunners } from './jobs/jobRunners';
+import { createMetricsApp } from './monitoring/metricsApp';
+import { Monitor } from './monitoring/Monitor';
 import { startSocketServer } from './realtime/socketServer';
 import { describeError, StartupError } from './startup';
 
@@ -28,12 +30,16 @@ async function prepareDataDirectory({ dataDirectory }: Config): Promise<void> {
   }
 }
 
-async function listenOnPort(httpServer: http.Server, { host, port }: Config): Promise<void> {
+async function listenOnPort(
+  httpServer: http.Server,
+  { host, port }: { host: string; port: number },
+  settingNames: string,
+): Promise<void> {
   try {
     await once(httpServer.listen(port, host), 'listening');
   } catch (error) {
     throw new StartupError(
-      `HOST and PORT cannot be bound (${describeError(error)}): choose a local address and a free port.`,
+      `${settingNames} cannot be bound (${describeError(error)}): choose a local address and a free port.`,
     );
   }
 }
@@ -45,23 +51,38 @@ export async function createServer(
 ): Promise<RunningServer> {
   const { config, logger, mediaServer } = dependencies;
   await prepareDataDirectory(config);
-  const database = await connectDatabase(config.databaseUrl, logger);
+  const database = await connectDatabase(config.databaseUrl, logger, config.databasePoolSize);
   await migrateDatabase(database, logger);
 
   const { services, features } = createFeatures(dependencies, database);
-  mountRoutes(app, services, features);
-  const httpServer = http.createServer(app);
-  const stopSocketServer = await startSocketServer(httpServer, services, features);
-  const stopJobRunners = await startJobRunners(services, features);
-  await listenOnPort(httpServer, config);
+  const monitor = new Monitor(logger);
+  const shutdownSteps: (() => Promise<void> | void)[] = [];
+  if (config.processRole !== 'jobs') {
+    mountRoutes(app, services, features, monitor);
+    const httpServer = http.createServer(app);
+    shutdownSteps.push(await startSocketServer(httpServer, services, features, monitor));
+    await listenOnPort(httpServer, config, 'HOST and PORT');
+    logger.info({ host: config.host, port: config.port }, 'Listening for clients');
+  }
+  if (config.processRole !== 'web') {
+    shutdownSteps.push(startJobRunners(services, features));
+  }
+  if (config.metrics) {
+    const metricsServer = http.createServer(createMetricsApp(services, monitor.registry));
+    shutdownSteps.push(() => metricsServer.close().closeAllConnections());
+    await listenOnPort(metricsServer, config.metrics, 'METRICS_HOST and METRICS_PORT');
+  }
+  logger.info({ processRole: config.processRole }, 'Server has started');
 
   return {
     services,
     async stop() {
-      await stopSocketServer();
-      await stopJobRunners();
+      for (const runStep of shutdownSteps) {
+        await runStep();
+      }
       mediaServer.disconnect();
       await database.end();
+      logger.info('Server has stopped');
     },
   };
 }

@@ -1,9 +1,10 @@
 import type { User } from '@xinglin/protocol';
-import type { Queryable } from '../database/pool';
-import { buildSelectList, queryOptionalRow, type ColumnMap } from '../database/sql';
+import type { Queryable, Transaction } from '../database/pool';
+import { buildSelectList, queryOptionalRow, queryRows, type ColumnMap } from '../database/sql';
 
 const SESSION_LIFETIME = '30 days';
 const AUTHORIZATION_CODE_LIFETIME = '2 minutes';
+const CREDENTIAL_TABLES = ['authorization_codes', 'password_links', 'sessions'];
 
 export interface UserRecord {
   id: string;
@@ -48,6 +49,21 @@ export function insertUser(
 
 export function findUserByEmail(database: Queryable, email: string): Promise<UserRecord | undefined> {
   return queryOptionalRow(database, `SELECT ${USER_FIELDS} FROM users WHERE email = $1`, [email]);
+}
+
+export function listUsers(database: Queryable): Promise<UserRecord[]> {
+  return queryRows(database, `SELECT ${USER_FIELDS} FROM users ORDER BY email`);
+}
+
+export async function updateUserDisabled(
+  transaction: Transaction,
+  userId: string,
+  isDisabled: boolean,
+): Promise<void> {
+  await transaction.query('UPDATE users SET disabled_at = CASE WHEN $2 THEN now() END WHERE id = $1', [
+    userId,
+    isDisabled,
+  ]);
 }
 
 export function findUserBySession(
@@ -101,7 +117,54 @@ export function consumeAuthorizationCode(
   );
 }
 
+export async function upsertPasswordLink(
+  transaction: Transaction,
+  userId: string,
+  tokenHash: string,
+  lifetimeHours: number,
+): Promise<void> {
+  await transaction.query(
+    `INSERT INTO password_links (user_id, token_hash, expires_at) VALUES ($1, $2, now() + $3 * interval '1 hour')
+     ON CONFLICT (user_id) DO UPDATE SET token_hash = excluded.token_hash, expires_at = excluded.expires_at`,
+    [userId, tokenHash, lifetimeHours],
+  );
+}
+
+export function findUserByPasswordLink(
+  database: Queryable,
+  tokenHash: string,
+): Promise<UserRecord | undefined> {
+  return queryOptionalRow(
+    database,
+    `SELECT ${USER_FIELDS} FROM password_links JOIN users ON users.id = user_id
+     WHERE token_hash = $1 AND expires_at > now() AND disabled_at IS NULL`,
+    [tokenHash],
+  );
+}
+
+/** Deletes the link and stores `passwordHash` for its user. */
+export function consumePasswordLink(
+  transaction: Transaction,
+  tokenHash: string,
+  passwordHash: string,
+): Promise<UserRecord | undefined> {
+  return queryOptionalRow(
+    transaction,
+    `WITH link AS (DELETE FROM password_links WHERE token_hash = $1 AND expires_at > now() RETURNING user_id)
+     UPDATE users SET password_hash = $2 FROM link WHERE users.id = user_id AND disabled_at IS NULL
+     RETURNING ${USER_FIELDS}`,
+    [tokenHash, passwordHash],
+  );
+}
+
+export async function deleteUserCredentials(transaction: Transaction, userId: string): Promise<void> {
+  for (const table of CREDENTIAL_TABLES) {
+    await transaction.query(`DELETE FROM ${table} WHERE user_id = $1`, [userId]);
+  }
+}
+
 export async function deleteExpiredCredentials(database: Queryable): Promise<void> {
-  await database.query('DELETE FROM sessions WHERE expires_at <= now()');
-  await database.query('DELETE FROM authorization_codes WHERE expires_at <= now()');
+  for (const table of CREDENTIAL_TABLES) {
+    await database.query(`DELETE FROM ${table} WHERE expires_at <= now()`);
+  }
 }

@@ -25,26 +25,26 @@ import {
   type UserRecord,
 } from './queries';
 
-const MIN_PASSWORD_LENGTH = 10;
-const MAX_PASSWORD_LENGTH = 128;
 const MAX_FAILURES_PER_EMAIL = 10;
 const MAX_FAILURES_PER_ADDRESS = 50;
 
-const emailField = createNormalizedField((text) =>
-  normalizeSingleLineText(text)
+export function normalizeEmail(text: string): string {
+  return normalizeSingleLineText(text)
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replaceAll('。', '.')
-    .toLowerCase(),
-).max(254);
+    .toLowerCase();
+}
+
+const emailField = createNormalizedField(normalizeEmail).max(254);
 
 export const newUserSchema = object({
   email: emailField.required().email(),
   displayName: displayNameField,
   hospital: createNormalizedField(normalizeSingleLineText).max(80),
-  password: string().required().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
 });
-export type NewUser = InferType<typeof newUserSchema>;
+/** Without `password`, the user cannot sign in until they set one through a password link. */
+export type NewUser = InferType<typeof newUserSchema> & { password?: string };
 
 export const credentialsSchema = object({
   email: emailField.defined(),
@@ -53,7 +53,7 @@ export const credentialsSchema = object({
 export type Credentials = InferType<typeof credentialsSchema>;
 
 export async function createUser(database: Database, newUser: NewUser): Promise<UserRecord> {
-  const passwordHash = await hashPassword(newUser.password);
+  const passwordHash = newUser.password ? await hashPassword(newUser.password) : null;
   return runInTransaction(database, async (transaction) => {
     const user = await insertUser(transaction, {
       ...newUser,

@@ -2,17 +2,27 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { describeError, StartupError } from '../startup';
 
-const POOL_SIZE = 16;
+export const DEFAULT_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_TIMEOUT_MS = 5 * 60_000;
+// Releases the meeting locks of a process that is frozen or cut off from the network.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Database = pg.Pool;
 export type Transaction = pg.PoolClient;
 export type Queryable = Database | Transaction;
 
-export async function connectDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+export async function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  poolSize: number = DEFAULT_POOL_SIZE,
+): Promise<Database> {
   const database = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: poolSize,
+    keepAlive: true,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // Without both listeners, a PostgreSQL restart would be an uncaught exception.
@@ -41,7 +51,8 @@ export async function runInTransaction<Result>(
     await transaction.query('COMMIT');
     return result;
   } catch (error) {
-    await transaction.query('ROLLBACK');
+    // ROLLBACK fails only on a lost connection, which the pool discards. `error` says why it was lost.
+    await transaction.query('ROLLBACK').catch(() => undefined);
     throw error;
   } finally {
     transaction.release();

@@ -53,6 +53,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.destroy();
       return;
     }
+    if (clientError.details?.retryAfterSeconds) {
+      response.set('Retry-After', String(clientError.details.retryAfterSeconds));
+    }
     response.status(getHttpStatus(clientError.code)).json({ error: clientError.toBody() });
   };
 }

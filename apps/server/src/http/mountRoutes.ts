@@ -2,8 +2,11 @@ import { AppError } from '@xinglin/protocol';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Feature, Services } from '../feature';
+import { createHealthRouter } from '../monitoring/healthRouter';
+import type { Monitor } from '../monitoring/Monitor';
 import { STATIC_DIRECTORY } from '../pages/renderPage';
 import { createErrorHandler } from './errors';
+import { createRateLimitRouter } from './rateLimitRouter';
 
 const MAX_BODY_SIZE = '16kb';
 
@@ -14,10 +17,12 @@ function toContentSecuritySource(uri: string): string {
 
 export function mountRoutes(
   app: Express,
-  { config, logger, signInRedirectUris }: Services,
+  { config, database, logger, signInRedirectUris }: Services,
   features: Feature[],
+  monitor: Monitor,
 ): void {
   app.set('trust proxy', config.trustedProxyCount);
+  app.use(monitor.recordRequest);
   app.use(
     helmet({
       contentSecurityPolicy: {
@@ -32,11 +37,13 @@ export function mountRoutes(
       },
     }),
   );
+  app.use(createRateLimitRouter());
   app.use('/static', express.static(STATIC_DIRECTORY, { maxAge: '1h' }));
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
+  app.use(createHealthRouter(database));
   app.use(express.json({ limit: MAX_BODY_SIZE }), express.urlencoded({ limit: MAX_BODY_SIZE }));
   app.use(features.flatMap((feature) => feature.router ?? []));
   app.use((request) => {

@@ -1,21 +1,23 @@
 import type http from 'node:http';
-import { AppError, type Acknowledgement } from '@xinglin/protocol';
-import pLimit from 'p-limit';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { object, string } from 'yup';
 import type { Feature, Services } from '../feature';
+import { getUpgradeAddress } from '../http/request';
 import {
   connectParticipant,
   disconnectParticipant,
   HEARTBEAT_INTERVAL_MS,
   type ConnectionGrant,
 } from '../lifecycle/connection';
+import type { Monitor } from '../monitoring/Monitor';
+import { RateLimiter } from '../security/rateLimits';
 import { parseInput, toClientError } from '../validation';
 import { Connection } from './Connection';
 import { ConnectionRegistry } from './ConnectionRegistry';
-import { executeCommand, executeRequest, isCommandName, isRequestName } from './messageHandling';
+import { MessageDispatcher } from './MessageDispatcher';
 import { NotificationListener } from './NotificationListener';
 import { EVENT_CHANNEL } from './outbox';
+import { PendingOperations } from './PendingOperations';
 import { SIGNAL_CHANNEL, type RoomSignal } from './signals';
 
 const MAX_MESSAGE_BYTES = 256 * 1024;
@@ -25,60 +27,19 @@ const SHUTDOWN_TIMEOUT_MS = 3000;
 
 const authSchema = object({ participantToken: string().strict().required().max(128) });
 
-function handleMessages(
-  socket: Socket,
-  connection: Connection,
-  registry: ConnectionRegistry,
-  services: Services,
-  features: Feature[],
-): void {
-  const commandQueue = pLimit(1);
-
-  async function executeMessage(name: unknown, input: unknown): Promise<unknown> {
-    if (isRequestName(name)) {
-      return executeRequest(features, connection, name, input);
-    }
-    if (!isCommandName(name)) {
-      throw new AppError('invalid_request', 'The message name is neither a command nor a request');
-    }
-    await executeCommand(services, features, connection, name, input);
-    // The sender's state reflects the command by the time it is acknowledged.
-    await registry.deliverEvents(connection.meetingId);
-    return null;
-  }
-
-  async function answerMessage(name: unknown, input: unknown, callback: unknown): Promise<void> {
-    const acknowledgement = await executeMessage(name, input).then<Acknowledgement, Acknowledgement>(
-      (result) => ({ ok: true, result }),
-      (error: unknown) => ({ ok: false, error: toClientError(error, services.logger).toBody() }),
-    );
-    if (typeof callback === 'function') {
-      (callback as (acknowledgement: Acknowledgement) => void)(acknowledgement);
-    }
-  }
-
-  socket.onAny((name: unknown, input: unknown, callback: unknown) => {
-    void (isCommandName(name)
-      ? commandQueue(answerMessage, name, input, callback)
-      : answerMessage(name, input, callback));
-  });
-  connection.on('stateChange', () => {
-    if (connection.closeReason) {
-      // Queued, so that the command that closed the connection is acknowledged first.
-      void commandQueue(() => connection.disconnect());
-    }
-  });
-}
-
-/** Returns a function that closes the sockets and `httpServer`. */
+/** Returns a function that acknowledges the messages in progress, then closes the sockets and `httpServer`. */
 export async function startSocketServer(
   httpServer: http.Server,
   services: Services,
   features: Feature[],
+  monitor: Monitor,
 ): Promise<() => Promise<void>> {
   const { config, database, logger } = services;
   const registry = new ConnectionRegistry(database, logger);
-  const pendingDisconnects = new Set<Promise<unknown>>();
+  const dispatcher = new MessageDispatcher(services, features, registry, monitor);
+  const addressLimiter = new RateLimiter('connectionsPerAddress');
+  const tokenLimiter = new RateLimiter('connectionsPerToken');
+  const pendingDisconnects = new PendingOperations();
   const listener = new NotificationListener({
     databaseUrl: config.databaseUrl,
     logger,
@@ -100,18 +61,18 @@ export async function startSocketServer(
   });
 
   function recordDisconnect({ connectionId, snapshot }: ConnectionGrant): void {
-    const pending = disconnectParticipant(services, {
-      meetingId: snapshot.meeting.id,
-      id: snapshot.selfId,
-      connectionId,
-    })
-      .catch((error: unknown) => logger.error({ error }, 'Recording a disconnect failed'))
-      .finally(() => pendingDisconnects.delete(pending));
-    pendingDisconnects.add(pending);
+    const participant = { meetingId: snapshot.meeting.id, id: snapshot.selfId, connectionId };
+    pendingDisconnects.addOperation(
+      disconnectParticipant(services, participant).catch((error: unknown) =>
+        logger.error({ error }, 'Recording a disconnect failed'),
+      ),
+    );
   }
 
   async function authenticateSocket(socket: Socket): Promise<ConnectionGrant> {
+    await addressLimiter.recordUse(getUpgradeAddress(socket.request, config.trustedProxyCount));
     const { participantToken } = parseInput(authSchema, socket.handshake.auth);
+    await tokenLimiter.recordUse(participantToken);
     const grant = await connectParticipant(services, participantToken);
     // Socket.IO emits neither `connection` nor `disconnect` for a client that left during authentication.
     if (socket.conn.readyState !== 'open') {
@@ -137,16 +98,21 @@ export async function startSocketServer(
     const { connectionId, snapshot, sequence } = socket.data;
     const connection = new Connection(connectionId, socket, snapshot, sequence);
     socket.emit('meeting.snapshot', snapshot);
-    handleMessages(socket, connection, registry, services, features);
-    connection.once('disconnect', () => recordDisconnect(socket.data));
+    dispatcher.handleMessages(socket, connection);
+    monitor.connectionCount.inc();
+    connection.once('disconnect', () => {
+      monitor.connectionCount.dec();
+      recordDisconnect(socket.data);
+    });
     registry.addConnection(connection);
   });
 
   return async () => {
     clearInterval(heartbeatTimer);
+    await dispatcher.pendingMessages.waitForOperations();
     const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await io.close();
     clearTimeout(shutdownTimer);
-    await Promise.all([listener.disconnect(), ...pendingDisconnects]);
+    await Promise.all([listener.disconnect(), pendingDisconnects.waitForOperations()]);
   };
 }

@@ -10,11 +10,16 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
-/** Argon2id with OWASP's parameters. NFKC makes full-width input from a Chinese IME match. */
+/** NFKC makes full-width input from a Chinese IME match. */
+export function normalizePassword(password: string): string {
+  return password.normalize('NFKC');
+}
+
+/** Argon2id with OWASP's parameters. */
 export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'), { memoryCost: 19_456, timeCost: 2, parallelism: 1 });
+  return hash(normalizePassword(password), { memoryCost: 19_456, timeCost: 2, parallelism: 1 });
 }
 
 export function verifyPassword(passwordHash: string, password: string): Promise<boolean> {
-  return verify(passwordHash, password.normalize('NFKC'));
+  return verify(passwordHash, normalizePassword(password));
 }

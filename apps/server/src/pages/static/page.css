@@ -141,3 +141,27 @@ input {
   font-variant-numeric: tabular-nums;
   user-select: all;
 }
+
+.account {
+  overflow-wrap: anywhere;
+}
+
+.account strong {
+  display: block;
+  color: var(--heading);
+  font-size: 1.0625rem;
+}
+
+.field-note {
+  margin: 8px 0 0;
+  font-size: 0.8125rem;
+}
+
+.field-note.invalid {
+  color: #b91c1c;
+  font-weight: 600;
+}
+
+input:has(+ .invalid) {
+  border-color: #dc2626;
+}
