@@ -41,11 +41,14 @@ export const meetingErrorMessages = defineMessages({
   participant_removed: { en: 'The host removed you from this meeting', zh: '您已被主持人移出会议' },
 });
 
-export const fieldErrorMessages = defineMessages<MeetingFieldErrorCode | 'past_start_time'>({
+export const fieldErrorMessages = defineMessages<
+  MeetingFieldErrorCode | 'past_start_time' | 'invalid_broadcast'
+>({
   invalid_meeting_number: { en: 'Enter 9–11 digits', zh: '请输入 9–11 位数字' },
   invalid_display_name: { en: 'Enter a name of 1–32 characters', zh: '请输入 1–32 个字符的姓名' },
   invalid_passcode: { en: 'A passcode has 4–10 digits', zh: '会议密码为 4–10 位数字' },
   invalid_title: { en: 'Enter a title of 1–80 characters', zh: '请输入 1–80 个字符的主题' },
   invalid_start_time: { en: 'Choose a valid start time', zh: '请选择有效的开始时间' },
   past_start_time: { en: 'This time has already passed', zh: '开始时间不能早于当前时间' },
+  invalid_broadcast: { en: 'Enter a message of 1–200 characters', zh: '请输入 1–200 个字符的消息' },
 });

@@ -1,0 +1,44 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { breakoutCommandSchemas } from '@xinglin/protocol';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Button, Card, TextField } from '@/components/ui';
+import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/lib/i18n';
+
+export function BroadcastForm(): ReactElement {
+  const broadcast = useCommand('breakout.broadcast');
+  const { control, handleSubmit, reset } = useForm({
+    resolver: yupResolver(breakoutCommandSchemas['breakout.broadcast']),
+    defaultValues: { text: '' },
+  });
+
+  function clearForm(): void {
+    reset();
+    Keyboard.dismiss();
+  }
+
+  const submitForm = handleSubmit((payload) => broadcast.mutate(payload, { onSuccess: clearForm }));
+  return (
+    <Card gap="medium">
+      <TextField
+        control={control}
+        name="text"
+        icon="radio"
+        label={t('breakouts.broadcast')}
+        placeholder={t('breakouts.broadcastPlaceholder')}
+        returnKeyType="send"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <Button
+        size="small"
+        variant="tonal"
+        icon="send"
+        label={t('breakouts.sendBroadcast')}
+        isLoading={broadcast.isPending}
+        onPress={() => void submitForm()}
+      />
+    </Card>
+  );
+}
