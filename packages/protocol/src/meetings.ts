@@ -110,6 +110,10 @@ export const meetingInputSchema = object({
 });
 export type MeetingInput = InferType<typeof meetingInputSchema>;
 
+/** The client chooses `id`, so that a request repeated after a timeout creates no second meeting. */
+export const newMeetingInputSchema = meetingInputSchema.shape({ id: idField.optional() });
+export type NewMeetingInput = InferType<typeof newMeetingInputSchema>;
+
 export const meetingListQuerySchema = object({
   period: string().oneOf(['upcoming', 'past']).default('upcoming'),
   cursor: string().max(128),

@@ -32,6 +32,7 @@ export interface MeetingRecord {
 
 export type NewMeeting = Pick<
   MeetingRecord,
+  | 'id'
   | 'number'
   | 'hostId'
   | 'title'
@@ -108,15 +109,16 @@ function toHostedMeeting(row: MeetingDetailsRow): HostedMeeting {
   };
 }
 
-/** Returns `undefined` when the number is taken. */
+/** Returns `undefined` when `id` or `number` is taken. */
 export function insertMeeting(database: Queryable, meeting: NewMeeting): Promise<MeetingRecord | undefined> {
   return queryOptionalRow(
     database,
     `INSERT INTO meetings
-       (number, host_id, title, start_at, passcode_hash, invitation_token, waiting_room, auto_record)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
-     ON CONFLICT (number) DO NOTHING RETURNING ${MEETING_FIELDS}`,
+       (id, number, host_id, title, start_at, passcode_hash, invitation_token, waiting_room, auto_record)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     ON CONFLICT DO NOTHING RETURNING ${MEETING_FIELDS}`,
     [
+      meeting.id,
       meeting.number,
       meeting.hostId,
       meeting.title,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   createAccount,
@@ -24,6 +25,36 @@ describe('POST /meetings', () => {
     const { body } = await server.sendRequest('POST', '/meetings', { token, body: VALID_INPUT });
 
     expect(body.waitingRoom).toBe(true);
+  });
+
+  it('creates one meeting for concurrent requests with the same id', async () => {
+    const account = await createAccount(server);
+    const id = randomUUID();
+
+    const [first, second] = await Promise.all([
+      scheduleMeeting(server, account, { id }),
+      scheduleMeeting(server, account, { id }),
+    ]);
+
+    expect(second).toMatchObject({ id, number: first.number });
+  });
+
+  it('keeps the values of the later request with the same id', async () => {
+    const account = await createAccount(server);
+    const { id } = await scheduleMeeting(server, account);
+
+    const meeting = await scheduleMeeting(server, account, { id, title: 'Corrected title' });
+
+    expect(meeting).toMatchObject({ id, title: 'Corrected title' });
+  });
+
+  it("refuses the id of another host's meeting", async () => {
+    const { id } = await scheduleMeeting(server, await createAccount(server));
+    const { token } = await createAccount(server);
+
+    const { status } = await server.sendRequest('POST', '/meetings', { token, body: { ...VALID_INPUT, id } });
+
+    expect(status).toBe(400);
   });
 
   it('requires a session', async () => {

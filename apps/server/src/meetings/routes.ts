@@ -3,6 +3,7 @@ import {
   idField,
   meetingInputSchema,
   meetingListQuerySchema,
+  newMeetingInputSchema,
   resolveRequestSchema,
 } from '@xinglin/protocol';
 import { Router, type Request } from 'express';
@@ -52,7 +53,7 @@ export function createMeetingRouter(services: Services): Router {
 
   router.post('/meetings', async (request, response) => {
     const user = await authenticateUser(database, request);
-    const input = parseInput(meetingInputSchema, request.body);
+    const input = parseInput(newMeetingInputSchema, request.body);
     response.status(201).json(await createMeeting(database, user.id, input));
   });
 

@@ -1,15 +1,16 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import {
   AppError,
   MEETING_NUMBER_LENGTH,
   type HostedMeeting,
   type MeetingInput,
   type MeetingListQuery,
+  type NewMeetingInput,
   type Page,
 } from '@xinglin/protocol';
 import type { UserRecord } from '../accounts/queries';
 import { insertAuditEntry } from '../audit/queries';
-import { runInTransaction, type Database } from '../database/pool';
+import { runInTransaction, type Database, type Transaction } from '../database/pool';
 import { buildPage, parseCursor } from '../http/pagination';
 import { enqueueJob } from '../jobs/job';
 import { assertNotEnded } from '../lifecycle/joinRules';
@@ -23,7 +24,10 @@ import {
   getHostedMeeting,
   insertMeeting,
   listHostedMeetings,
+  lockMeeting,
+  updateMeeting,
   type MeetingRecord,
+  type NewMeeting,
 } from './queries';
 
 const PAGE_SIZE = 30;
@@ -49,12 +53,25 @@ async function createJoinCredentials(
   };
 }
 
+/** Applies a repeated creation request. Returns `undefined` when no meeting has `fields.id`. */
+async function updateExistingMeeting(
+  transaction: Transaction,
+  fields: Omit<NewMeeting, 'number'>,
+): Promise<MeetingRecord | undefined> {
+  const existing = await lockMeeting(transaction, fields.id);
+  if (existing && existing.hostId !== fields.hostId) {
+    throw new AppError('invalid_request', `id ${fields.id} is already in use`);
+  }
+  return existing?.status === 'scheduled' ? updateMeeting(transaction, fields.id, fields) : existing;
+}
+
 export async function createMeeting(
   database: Database,
   hostId: string,
-  input: MeetingInput,
+  input: NewMeetingInput,
 ): Promise<HostedMeeting> {
   const fields = {
+    id: input.id ?? randomUUID(),
     hostId,
     title: input.title,
     startAt: new Date(input.startAt),
@@ -65,7 +82,9 @@ export async function createMeeting(
   return runInTransaction(database, async (transaction) => {
     let meeting: MeetingRecord | undefined;
     while (!meeting) {
-      meeting = await insertMeeting(transaction, { ...fields, number: generateMeetingNumber() });
+      meeting =
+        (await insertMeeting(transaction, { ...fields, number: generateMeetingNumber() })) ??
+        (await updateExistingMeeting(transaction, fields));
     }
     await scheduleIdleEnd(transaction, meeting);
     return getHostedMeeting(transaction, meeting.id);
