@@ -35,8 +35,9 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
               <StoreProvider store={services.store}>
                 <QueryClientProvider client={services.queryClient}>
                   <ErrorBoundary>
-                    <RootNavigator />
-                    <OverlayHost />
+                    <OverlayHost>
+                      <RootNavigator />
+                    </OverlayHost>
                   </ErrorBoundary>
                   <ToastHost />
                 </QueryClientProvider>

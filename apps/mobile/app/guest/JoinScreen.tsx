@@ -35,6 +35,10 @@ const FIELDS_BY_ERROR: Partial<Record<ErrorCode, 'number' | 'passcode'>> = {
   invitation_revoked: 'passcode',
 };
 
+function getErrorField(error: Error | null): 'number' | 'passcode' | undefined {
+  return error instanceof AppError ? FIELDS_BY_ERROR[error.code] : undefined;
+}
+
 function JoinForm({
   invitation: initialInvitation,
   isExpired,
@@ -44,7 +48,7 @@ function JoinForm({
   const rememberedName = useAppSelector((state) => state.identity.displayName);
   const resolve = useResolveMeeting();
   const [invitation, setInvitation] = useState(initialInvitation);
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setFocus, setValue } = useForm({
     resolver: yupResolver(joinFormSchema),
     defaultValues: {
       number: formatMeetingNumberInput(initialInvitation?.number ?? ''),
@@ -52,7 +56,7 @@ function JoinForm({
       passcode: initialInvitation?.passcode ?? '',
     },
   });
-  const errorField = resolve.error instanceof AppError ? FIELDS_BY_ERROR[resolve.error.code] : undefined;
+  const errorField = getErrorField(resolve.error);
   const serverErrors = errorField ? { [errorField]: getErrorMessage(resolve.error) } : {};
 
   function handleNumberChange(text: string): void {
@@ -66,6 +70,14 @@ function JoinForm({
     }
   }
 
+  function handleRefusal(error: Error): void {
+    const field = getErrorField(error);
+    playHaptic('actionFailed');
+    if (field) {
+      setFocus(field);
+    }
+  }
+
   function resolveMeeting(values: InferType<typeof joinFormSchema>): void {
     Keyboard.dismiss();
     services.store.dispatch(displayNameUsed(values.name));
@@ -73,7 +85,7 @@ function JoinForm({
       { ...values, invitationToken: invitation?.invitationToken },
       {
         onSuccess: (grant) => openMeeting(services, grant, values.name),
-        onError: () => playHaptic('actionFailed'),
+        onError: handleRefusal,
       },
     );
   }
@@ -87,7 +99,7 @@ function JoinForm({
     </>
   );
   return (
-    <FormBody footer={footer}>
+    <FormBody footer={footer} hasStickyFooter>
       <PageHeading title={t('join.title')} hint={t(user ? 'join.signedInHint' : 'join.hint')} />
       {isExpired && <Banner tone="warning" icon="clock" message={t('join.expired')} />}
       <TextField
@@ -100,6 +112,7 @@ function JoinForm({
         serverError={serverErrors.number}
         formatText={formatMeetingNumberInput}
         onChangeText={handleNumberChange}
+        onSubmitEditing={() => setFocus('name')}
         filledStyle={styles.number}
       />
       <TextField
@@ -108,6 +121,9 @@ function JoinForm({
         icon="user"
         autoComplete="name"
         autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('passcode')}
         label={t('join.name')}
         placeholder={t('join.namePlaceholder')}
       />
@@ -120,6 +136,7 @@ function JoinForm({
         placeholder={t(needsNoPasscode ? 'join.passcodeNotNeeded' : 'join.passcodePlaceholder')}
         serverError={serverErrors.passcode}
         onChangeText={resolve.reset}
+        onSubmitEditing={submitForm}
       />
     </FormBody>
   );

@@ -1,5 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { AccessibilityInfo } from 'react-native';
+import { App } from '@/app/App';
 import { fillField, pressButton, setUpApp } from '../../../../test/app/setUpApp';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getInitialURL: jest.fn(async () => null),
+}));
 
 const app = setUpApp();
 
@@ -51,6 +59,14 @@ describe('Join', () => {
     expect(await screen.findByText('Enter a name of 1–32 characters')).toBeOnTheScreen();
   });
 
+  it('opens filled in when an invitation link launches the app', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('xinglin://join/12345678901#abcdefghijklmnopqrstuvwx');
+
+    render(<App adapters={app.adapters} />);
+
+    expect(await screen.findByLabelText('Meeting number')).toHaveDisplayValue('123 4567 8901');
+  });
+
   it('groups full-width digits', async () => {
     await app.launch();
     await pressButton('Join a meeting');
@@ -67,6 +83,55 @@ describe('Join', () => {
     await fillField('Meeting number', '会议号：123-4567-8901 密码：2468');
 
     expect(screen.getByLabelText('Passcode')).toHaveDisplayValue('2468');
+  });
+});
+
+describe('Pre-join', () => {
+  it('joins only after the permission prompts are answered', async () => {
+    let answerPrompt;
+    app.adapters.media.requestPermission.mockReturnValueOnce(
+      new Promise((resolve) => (answerPrompt = resolve)),
+    );
+    await app.openPrejoin();
+    await pressButton('Join meeting');
+    await screen.findByRole('button', { name: 'Join meeting', busy: true });
+
+    answerPrompt(true);
+
+    await waitFor(() =>
+      expect(app.server.commands).toEqual([
+        { name: 'meeting.join', payload: { audioMuted: false, videoOn: true } },
+      ]),
+    );
+  });
+});
+
+describe('a screen reader', () => {
+  it('announces a field error', async () => {
+    await app.launch();
+
+    await app.submitJoinForm('123');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter 9–11 digits'),
+    );
+  });
+
+  it('gets the label of a switch in the prop that the native view reads', async () => {
+    await app.launch();
+
+    await pressButton('Settings');
+
+    expect(await screen.findByLabelText('Original audio')).toHaveProp('accessibilityLabel', 'Original audio');
+  });
+
+  it('cannot reach the screen behind a dialog', async () => {
+    await app.joinMeeting();
+
+    await pressButton('Leave');
+    await screen.findByRole('button', { name: 'Cancel' });
+
+    expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
   });
 });
 

@@ -32,15 +32,20 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
   const { field: waitingRoom } = useController({ control, name: 'waitingRoom' });
   const { field: autoRecord } = useController({ control, name: 'autoRecord' });
 
-  usePreventRemove(formState.isDirty && !save.isSuccess, ({ data }) =>
+  usePreventRemove(formState.isDirty && !save.isSuccess, ({ data }) => {
+    // Sign-in or a call above the editor is returning to a tab. Without this it would stay on screen.
+    if (!navigation.isFocused()) {
+      navigation.popTo('MeetingEditor', route.params);
+      return;
+    }
     showDialog({
       title: t('editor.discardTitle'),
       message: t('editor.discardMessage'),
       actions: [
         { label: t('editor.discard'), variant: 'danger', onPress: () => navigation.dispatch(data.action) },
       ],
-    }),
-  );
+    });
+  });
   // In an effect, so that the prompt above has been lifted by the time the screen closes.
   useEffect(() => {
     if (save.data) {
@@ -50,7 +55,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
   }, [save.data, navigation]);
 
   function saveValues(values: MeetingFormValues): void {
-    const saveMeeting = (): void => save.mutate(toMeetingInput(values));
+    const saveMeeting = (): void => save.mutate(toMeetingInput(values, meeting));
     if (meeting?.status === 'live' && meeting.waitingRoom && !values.waitingRoom) {
       confirmWaitingRoomOff(saveMeeting);
     } else {
@@ -70,7 +75,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
       title={t(meeting ? 'editor.editTitle' : 'editor.newTitle')}
       onClose={() => navigation.goBack()}
     >
-      <FormBody footer={footer}>
+      <FormBody footer={footer} hasStickyFooter>
         <TextField
           control={control}
           name="title"

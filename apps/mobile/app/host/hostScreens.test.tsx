@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef, returnToTab } from '@/lib/navigation';
 import { fillField, pressButton, setUpApp } from '../../../../test/app/setUpApp';
 import { buildMeeting } from '../../../../test/support/builders';
 
@@ -10,7 +11,48 @@ async function openMeetingMenu(fields) {
   await pressButton('Actions for Stroke consultation');
 }
 
+function listCreationIds() {
+  return app.server.httpRequests.filter(({ route }) => route === 'POST /meetings').map(({ body }) => body.id);
+}
+
+describe('Meet now', () => {
+  beforeEach(async () => {
+    app.server.refuseRoute('POST /meetings', 500, 'internal_error');
+    await app.launchSignedIn();
+  });
+
+  it('sends one request for a double tap', async () => {
+    const button = screen.getByRole('button', { name: 'Meet now' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await screen.findByText('Something went wrong. Try again.');
+
+    expect(listCreationIds()).toHaveLength(1);
+  });
+
+  it('retries with the same meeting ID', async () => {
+    await pressButton('Meet now');
+    await screen.findByText('Something went wrong. Try again.');
+    const [firstId] = listCreationIds();
+
+    await pressButton('Try again');
+
+    await waitFor(() => expect(listCreationIds()).toEqual([expect.any(String), firstId]));
+  });
+});
+
 describe('My Meetings', () => {
+  it('asks before starting a meeting that is more than an hour away', async () => {
+    const meeting = buildMeeting({ status: 'scheduled', startAt: '2099-01-08T01:30:00.000Z' });
+    app.server.setResponse('GET /meetings', { items: [meeting], nextCursor: null });
+    await app.launchSignedIn();
+
+    await pressButton('Start');
+
+    expect(await screen.findByText('Start this meeting early?')).toBeOnTheScreen();
+  });
+
   it('offers Create when it is empty', async () => {
     await app.launchSignedIn();
 
@@ -91,7 +133,33 @@ describe('Meeting Editor', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('sends no passcode when the existing one is kept', async () => {
+  it('reappears with what was typed when a screen above it returns to a tab', async () => {
+    await app.launchSignedIn();
+    await pressButton('Schedule');
+    await fillField('Title', 'Lung tumour board');
+    navigationRef.navigate('Join');
+    await screen.findByLabelText('Meeting number');
+
+    returnToTab('Home');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Lung tumour board');
+  });
+
+  it('retries a new meeting with the same ID', async () => {
+    app.server.refuseRoute('POST /meetings', 500, 'internal_error');
+    await app.launchSignedIn();
+    await pressButton('Schedule');
+    await fillField('Title', 'Lung tumour board');
+    await pressButton('Save meeting');
+    await screen.findByText('Something went wrong. Try again.');
+    const [firstId] = listCreationIds();
+
+    await pressButton('Try again');
+
+    await waitFor(() => expect(listCreationIds()).toEqual([expect.any(String), firstId]));
+  });
+
+  it('sends neither the passcode nor the waiting room when they are unchanged', async () => {
     app.server.setResponse('PUT /meetings/meeting-1', buildMeeting());
     await openMeetingMenu({ hasPasscode: true });
     await pressButton('Edit');
@@ -104,7 +172,6 @@ describe('Meeting Editor', () => {
       body: {
         title: 'Stroke consultation',
         startAt: '2027-01-08T01:30:00.000Z',
-        waitingRoom: false,
         autoRecord: false,
       },
     });

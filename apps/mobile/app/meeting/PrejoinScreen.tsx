@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
@@ -48,10 +48,19 @@ export function PrejoinScreen(): ReactElement {
   const services = useServices();
   const meeting = useActiveMeeting();
   const { isTablet, isLandscape } = useFormFactor();
-  const join = useMutation({ mutationFn: () => meeting.join() });
+  const permissionRequest = useRef<Promise<void>>(undefined);
   useEffect(() => {
-    enableAllDevices(services).catch(showErrorToast);
+    permissionRequest.current = enableAllDevices(services).catch(showErrorToast);
   }, [services]);
+  const join = useMutation({
+    mutationFn: async () => {
+      // A permission prompt answered after joining would turn its device on during the call.
+      await permissionRequest.current;
+      if (services.activeMeeting.getValue() === meeting) {
+        await meeting.join();
+      }
+    },
+  });
 
   const isSideBySide = isTablet || isLandscape;
   const preview = <DevicePreview isJoining={join.isPending || join.isSuccess} />;

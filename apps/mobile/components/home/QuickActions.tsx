@@ -1,4 +1,5 @@
 import type { User } from '@xinglin/protocol';
+import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -41,7 +42,8 @@ function QuickAction({ icon, label, onPress, isLoading }: QuickActionProps): Rea
 
 export function QuickActions({ user }: { user: User }): ReactElement {
   const meetNow = useMeetNow();
-  const startMeeting = (): void => meetNow.mutate(t('home.meetNowTitle', { name: user.displayName }));
+  const startMeeting = (): void =>
+    meetNow.mutate({ id: randomUUID(), title: t('home.meetNowTitle', { name: user.displayName }) });
   return (
     <Column gap="medium">
       <Row gap="medium" align="stretch">
@@ -58,7 +60,9 @@ export function QuickActions({ user }: { user: User }): ReactElement {
         />
         <QuickAction icon="calendar" label={t('meetings.title')} onPress={() => returnToTab('MyMeetings')} />
       </Row>
-      {meetNow.error && <ErrorBanner error={meetNow.error} onRetry={startMeeting} />}
+      {meetNow.error && (
+        <ErrorBanner error={meetNow.error} onRetry={() => meetNow.mutate(meetNow.variables)} />
+      )}
     </Column>
   );
 }

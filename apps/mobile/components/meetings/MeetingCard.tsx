@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Badge, Button, Card, Column, ErrorBanner, Icon, Row, Touchable } from '@/components/ui';
 import { useStartMeeting } from '@/hooks/queries/meetings';
 import { useClock } from '@/hooks/useClock';
+import { showDialog } from '@/lib/dialogs';
 import { t } from '@/lib/i18n';
 import { copyMeetingNumber } from '@/lib/invitations';
 import { formatDayAndTime, formatTime, MINUTE_MS } from '@/lib/time';
@@ -40,7 +41,17 @@ export function MeetingCard({
   const startTime = showsDay ? formatDayAndTime(meeting.startAt) : formatTime(meeting.startAt);
   const number = formatMeetingNumber(meeting.number);
   const isLive = meeting.status === 'live';
+  const isDue = isLive || minutesUntilStart <= MAX_COUNTDOWN_MINUTES;
   const startMeeting = (): void => start.mutate(meeting.id);
+
+  /** A live meeting cannot become scheduled again, so a mistaken tap would cost the number already sent out. */
+  function confirmEarlyStart(): void {
+    showDialog({
+      title: t('meetings.startEarlyTitle'),
+      message: t('meetings.startEarlyMessage', { startTime: formatDayAndTime(meeting.startAt) }),
+      actions: [{ label: t('meetings.startNow'), onPress: startMeeting }],
+    });
+  }
 
   return (
     <Card gap="small" justify="space-between" role="group" aria-label={meeting.title} style={styles.card}>
@@ -71,10 +82,10 @@ export function MeetingCard({
           {meeting.status !== 'ended' && (
             <Button
               size="small"
-              variant={isLive || minutesUntilStart <= MAX_COUNTDOWN_MINUTES ? 'primary' : 'tonal'}
+              variant={isDue ? 'primary' : 'tonal'}
               label={t(isLive ? 'meetings.return' : 'meetings.start')}
               isLoading={start.isPending}
-              onPress={startMeeting}
+              onPress={isDue ? startMeeting : confirmEarlyStart}
             />
           )}
           <MeetingMenuButton meeting={meeting} />

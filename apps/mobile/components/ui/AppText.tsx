@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, Text, type TextProps } from 'react-native';
 import { language } from '@/lib/i18n';
 import { colors, typography, type ColorName, type TextVariant } from '@/lib/theme';
 
@@ -29,6 +29,14 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const isHeading = HEADING_VARIANTS.includes(variant);
   const defaultColor = typography[variant].fontWeight === '400' ? 'body' : 'heading';
+  const liveText = props['aria-live'] === 'polite' ? props.children : undefined;
+  // React Native's `Text` ignores `aria-live`, and iOS has no live regions.
+  useEffect(() => {
+    if (typeof liveText === 'string') {
+      AccessibilityInfo.announceForAccessibility(liveText);
+    }
+  }, [liveText]);
+
   return (
     <Text
       role={isHeading ? 'heading' : undefined}

@@ -14,16 +14,32 @@ interface BannerProps {
   message: string;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** Keeps a screen reader from announcing `message`, as for a countdown that changes every second. */
+  isSilent?: boolean;
   /** Further controls, after the message. */
   children?: ReactNode;
 }
 
-export function Banner({ tone, icon, message, action, onDismiss, children }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  icon,
+  message,
+  action,
+  onDismiss,
+  isSilent,
+  children,
+}: BannerProps): ReactElement {
   const color = tones[tone].text;
   return (
     <Row style={[styles.banner, getToneStyle(tone)]}>
       <Icon name={icon} size={18} color={color} />
-      <AppText variant="captionStrong" color={color} role="alert" aria-live="polite" style={styles.message}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        role="alert"
+        aria-live={isSilent ? 'off' : 'polite'}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (

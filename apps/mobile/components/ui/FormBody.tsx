@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormFactor } from '@/hooks/useFormFactor';
-import { sizes, spacing } from '@/lib/theme';
+import { colors, sizes, spacing } from '@/lib/theme';
 import { Column } from './Stack';
 
 // Keeps the focused field's error in view above the keyboard.
@@ -13,27 +13,44 @@ interface FormBodyProps {
   children: ReactNode;
   /** At the bottom of a phone's screen, or after the content when that is taller. */
   footer?: ReactNode;
+  /** Keeps `footer` in view above the keyboard of an upright phone. An iPhone's number pad has no return key. */
+  hasStickyFooter?: boolean;
 }
 
 /** One centred, scrolling column that stays usable with the keyboard open. */
-export function FormBody({ children, footer }: FormBodyProps): ReactElement {
+export function FormBody({ children, footer, hasStickyFooter }: FormBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isTablet } = useFormFactor();
+  const { isTablet, isLandscape } = useFormFactor();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isSticky = hasStickyFooter && !isTablet && !isLandscape;
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_MARGIN}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrollContent}
-    >
-      <Column
-        gap="section"
-        justify={isTablet ? 'flex-start' : 'space-between'}
-        style={[styles.column, { paddingBottom: insets.bottom + spacing.gutter }]}
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_MARGIN + (isSticky ? footerHeight : 0)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
       >
-        <Column gap="gutter">{children}</Column>
-        <Column gap="medium">{footer}</Column>
-      </Column>
-    </KeyboardAwareScrollView>
+        <Column
+          gap="section"
+          justify={isTablet ? 'flex-start' : 'space-between'}
+          style={[styles.column, !isSticky && { paddingBottom: insets.bottom + spacing.gutter }]}
+        >
+          <Column gap="gutter">{children}</Column>
+          {!isSticky && <Column gap="medium">{footer}</Column>}
+        </Column>
+      </KeyboardAwareScrollView>
+      {isSticky && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ paddingBottom: insets.bottom }}>
+          <Column
+            gap="medium"
+            style={styles.stickyFooter}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      )}
+    </>
   );
 }
 
@@ -45,5 +62,11 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.formWidth,
     padding: spacing.gutter,
+  },
+  stickyFooter: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.medium,
+    paddingBottom: spacing.gutter,
+    backgroundColor: colors.page,
   },
 });

@@ -81,7 +81,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...props }: SwitchRowPr
   return (
     <ListRow {...props}>
       <Switch
-        aria-label={props.title}
+        // React Native's `Switch` ignores `aria-label`.
+        accessibilityLabel={props.title}
         value={value}
         onValueChange={handleChange}
         isDisabled={isDisabled}
@@ -97,7 +98,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...props }: SwitchRowPr
 /** A read-only label and value. */
 export function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row gap="card" style={styles.detail}>
+    <Row style={styles.detail}>
       <AppText>{label}</AppText>
       <AppText variant="label" isTabular style={styles.detailValue}>
         {value}
@@ -108,6 +109,12 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
-  detail: { minHeight: sizes.touchTarget, paddingVertical: spacing.small },
-  detailValue: { flex: 1, textAlign: 'right' },
+  detail: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.card,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.small,
+  },
+  detailValue: { flexGrow: 1, textAlign: 'right' },
 });

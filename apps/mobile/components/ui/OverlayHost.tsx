@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -62,7 +62,13 @@ function OverlayCard({ overlay }: { overlay: Overlay }): ReactElement {
     <Animated.View entering={FadeIn.duration(140)} style={styles.scrim}>
       <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismissOverlay} />
       <SafeAreaView style={[styles.frame, overlay.kind === 'menu' && !isTablet && styles.bottomFrame]}>
-        <Column role="dialog" aria-modal aria-label={overlay.title} style={styles.card}>
+        <Column
+          role="dialog"
+          aria-modal
+          aria-label={overlay.title}
+          onAccessibilityEscape={dismissOverlay}
+          style={styles.card}
+        >
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
             {overlay.kind === 'dialog' ? <DialogContent {...overlay} /> : <MenuContent {...overlay} />}
             <Button variant="tonal" label={t('common.cancel')} onPress={dismissOverlay} />
@@ -74,12 +80,21 @@ function OverlayCard({ overlay }: { overlay: Overlay }): ReactElement {
 }
 
 /** Not a `Modal`, because iOS cannot present a picker or the share sheet while one is closing. */
-export function OverlayHost(): ReactElement | null {
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const overlay = useStoreValue(overlayStore, (value) => value);
-  return overlay && <OverlayCard overlay={overlay} />;
+  return (
+    <>
+      {/* Not collapsable, so that a change of `aria-hidden` does not reparent the native screens. */}
+      <View collapsable={false} aria-hidden={overlay !== null} style={styles.screens}>
+        {children}
+      </View>
+      {overlay && <OverlayCard overlay={overlay} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  screens: { flex: 1 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   frame: {
     flex: 1,

@@ -10,5 +10,7 @@ export function Spinner({
   color?: ColorName;
   size?: 'small' | 'large';
 }): ReactElement {
-  return <GluestackSpinner color={colors[color]} size={size} aria-label={t('common.loading')} />;
+  const label = t('common.loading');
+  // `ActivityIndicator` reads only `accessibilityLabel`; `aria-label` replaces gluestack's English default.
+  return <GluestackSpinner color={colors[color]} size={size} accessibilityLabel={label} aria-label={label} />;
 }

@@ -1,5 +1,5 @@
 import { Input, InputField } from '@gluestack-ui/themed';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, type TextInputProps, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
@@ -8,6 +8,7 @@ export interface TextBoxProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   icon: IconName;
   isInvalid?: boolean;
+  ref?: ComponentProps<typeof InputField>['ref'];
 }
 
 export function getInputBoxStyle(isInvalid: boolean | undefined): ViewStyle {

@@ -6,7 +6,7 @@ import { TextBox, type TextBoxProps } from './TextBox';
 
 interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextBoxProps,
-  'value' | 'isInvalid'
+  'value' | 'isInvalid' | 'ref'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
@@ -19,7 +19,7 @@ interface TextFieldProps<Values extends FieldValues, Output> extends Omit<
   formatText?: (text: string) => string;
 }
 
-/** A text input bound to react-hook-form. */
+/** A text input bound to react-hook-form, which focuses the first invalid field and so scrolls it into view. */
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
@@ -30,19 +30,23 @@ export function TextField<Values extends FieldValues, Output>({
   onChangeText,
   ...props
 }: TextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const error = fieldState.error ? getFieldErrorMessage(fieldState.error.message ?? '') : serverError;
 
   function handleChange(text: string): void {
-    field.onChange(formatText?.(text) ?? text);
+    onChange(formatText?.(text) ?? text);
     onChangeText?.(text);
   }
 
   return (
     <Field label={props.label} error={error} hint={hint}>
       <TextBox
-        value={field.value}
-        style={field.value ? filledStyle : undefined}
+        ref={ref}
+        value={value}
+        style={value ? filledStyle : undefined}
         isInvalid={error !== undefined}
         onChangeText={handleChange}
         {...props}

@@ -25,7 +25,11 @@ function Toast({ message }: MessageComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.toast, { paddingTop: insets.top + HEADER_HEIGHT }]}>
-      <Banner {...(APPEARANCES[message.type ?? 'info'] ?? DEFAULT_APPEARANCE)} message={message.message} />
+      <Banner
+        {...(APPEARANCES[message.type ?? 'info'] ?? DEFAULT_APPEARANCE)}
+        message={message.message}
+        isSilent
+      />
     </View>
   );
 }

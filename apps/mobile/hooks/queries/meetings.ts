@@ -9,15 +9,20 @@ import type {
   JoinGrant,
   MeetingInput,
   MeetingPeriod,
+  NewMeetingInput,
   Page,
   ResolveRequest,
 } from '@xinglin/protocol';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { openMeeting } from '@/lib/meeting/openMeeting';
 import { ACCOUNT_QUERY_KEY } from '@/lib/queryClient';
 import type { AppServices } from '@/lib/services';
 
 const MEETINGS_QUERY_KEY = [ACCOUNT_QUERY_KEY, 'meetings'];
+const START_MUTATION_KEY = ['startMeeting'];
 const REFETCH_INTERVAL_MS = 30_000;
 
 function invalidateLists({ queryClient }: AppServices): void {
@@ -55,11 +60,12 @@ export function useSaveMeeting(
 ): UseMutationResult<HostedMeeting, Error, MeetingInput> {
   const services = useServices();
   const { api } = services.account;
+  const [newMeetingId] = useState(randomUUID);
   return useMutation({
     mutationFn: async (input) => {
       const response = meetingId
         ? await api.put<HostedMeeting>(`/meetings/${meetingId}`, input)
-        : await api.post<HostedMeeting>('/meetings', input);
+        : await api.post<HostedMeeting>('/meetings', { ...input, id: newMeetingId });
       return response.data;
     },
     onSettled: () => invalidateLists(services),
@@ -76,18 +82,20 @@ export function useDeleteMeeting(): UseMutationResult<unknown, Error, string> {
 
 export function useStartMeeting(): UseMutationResult<void, Error, string> {
   const services = useServices();
-  return useMutation({
+  return useExclusiveMutation({
+    mutationKey: START_MUTATION_KEY,
     mutationFn: (meetingId) => startMeeting(services, meetingId),
     onSettled: () => invalidateLists(services),
   });
 }
 
-/** Creates a meeting with the given title and starts it. */
-export function useMeetNow(): UseMutationResult<void, Error, string> {
+/** Creates a meeting and starts it. A retry with the same `id` creates no second meeting. */
+export function useMeetNow(): UseMutationResult<void, Error, { id: string; title: string }> {
   const services = useServices();
-  return useMutation({
-    mutationFn: async (title) => {
-      const input: MeetingInput = { title, startAt: new Date().toISOString() };
+  return useExclusiveMutation({
+    mutationKey: START_MUTATION_KEY,
+    mutationFn: async ({ id, title }) => {
+      const input: NewMeetingInput = { id, title, startAt: new Date().toISOString() };
       const { data: meeting } = await services.account.api.post<HostedMeeting>('/meetings', input);
       await startMeeting(services, meeting.id);
     },

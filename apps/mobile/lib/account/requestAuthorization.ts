@@ -22,6 +22,8 @@ export async function requestAuthorization(serverUrl: string): Promise<SessionRe
   });
   const result = await openAuthSessionAsync(`${serverUrl}/sign-in?${query.toString()}`, redirectUri, {
     preferEphemeralSession: true,
+    // Otherwise Android closes the page when the user switches apps to look up their password.
+    showInRecents: true,
   });
   const code = result.type === 'success' ? Linking.parse(result.url).queryParams?.code : undefined;
   return typeof code === 'string' ? { code, codeVerifier } : null;

@@ -49,6 +49,14 @@ export function buildDefaultValues(meeting: HostedMeeting | undefined): MeetingF
   };
 }
 
-export function toMeetingInput({ passcodeAction, passcode, ...values }: MeetingFormValues): MeetingInput {
-  return { ...values, passcode: passcodeAction === 'remove' ? null : passcode };
+/** An unchanged `waitingRoom` is left out, because a moderator may have changed it since `meeting` was loaded. */
+export function toMeetingInput(
+  { passcodeAction, passcode, waitingRoom, ...values }: MeetingFormValues,
+  meeting: HostedMeeting | undefined,
+): MeetingInput {
+  return {
+    ...values,
+    passcode: passcodeAction === 'remove' ? null : passcode,
+    waitingRoom: waitingRoom === meeting?.waitingRoom ? undefined : waitingRoom,
+  };
 }

@@ -17,6 +17,12 @@ export const meetingMessages = defineMessages({
   participantCount: { en: '%{count} in the meeting', zh: '%{count} 人在会中' },
   startsIn: { en: 'in %{count} min', zh: '%{count} 分钟后' },
   start: { en: 'Start', zh: '开始' },
+  startEarlyTitle: { en: 'Start this meeting early?', zh: '提前开始会议？' },
+  startEarlyMessage: {
+    en: 'Scheduled start: %{startTime}. Once you start and end it, its number no longer works.',
+    zh: '预定开始时间：%{startTime}。会议开始并结束后，会议号将失效。',
+  },
+  startNow: { en: 'Start now', zh: '立即开始' },
   return: { en: 'Return', zh: '返回会议' },
   edit: { en: 'Edit', zh: '编辑' },
   copyNumber: { en: 'Copy number', zh: '复制会议号' },
