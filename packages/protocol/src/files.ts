@@ -1,4 +1,7 @@
+import { AppError } from './errors';
 import { upsertById, type EventReducers } from './messages';
+import type { Size } from './pageGeometry';
+import { normalizeSingleLineText } from './text';
 
 export const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -6,8 +9,8 @@ export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_PAGE_COUNT = 500;
 /** Applies to a photo, and to each image inside a PDF. */
 export const MAX_IMAGE_MEGAPIXELS = 110;
-/** A longer name is shortened, not refused. */
-export const MAX_FILE_NAME_LENGTH = 120;
+const MAX_FILE_NAME_LENGTH = 120;
+const FILE_NAME_SUFFIX_LENGTH = 20;
 
 export type FileErrorCode =
   | 'file_too_large'
@@ -17,6 +20,7 @@ export type FileErrorCode =
   | 'file_page_limit_exceeded'
   | 'file_pixel_limit_exceeded'
   | 'file_processing_failed'
+  | 'upload_interrupted'
   | 'upload_quota_exceeded'
   | 'storage_full';
 
@@ -48,8 +52,38 @@ export const fileEventReducers: EventReducers<FileState, FileEvents> = {
   'file.state': ({ uploadedFiles }, file) => ({ uploadedFiles: upsertById(uploadedFiles, file) }),
 };
 
+export function assertFileSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw new AppError('file_too_large', `sizeBytes is ${sizeBytes}; the maximum is ${MAX_FILE_BYTES}`);
+  }
+  if (sizeBytes === 0) {
+    throw new AppError('file_damaged', 'sizeBytes is 0');
+  }
+}
+
+/** A long name is shortened in the middle, which keeps its extension. */
+export function normalizeFileName(fileName: string): string {
+  const characters = [...normalizeSingleLineText(fileName)];
+  const excessCount = characters.length - MAX_FILE_NAME_LENGTH;
+  if (excessCount > 0) {
+    characters.splice(MAX_FILE_NAME_LENGTH - FILE_NAME_SUFFIX_LENGTH - 1, excessCount + 1, '…');
+  }
+  return characters.join('');
+}
+
 export const UPLOADS_PATH = '/uploads';
+export const TUS_HEADERS = { 'Tus-Resumable': '1.0.0' };
+
+export interface SharedPage extends Size {
+  /** Why the page cannot be rendered. */
+  errorCode: FileErrorCode | null;
+}
+
+/** The response is `{ pages: SharedPage[] }`. */
+export function getPageListUrlPath(itemId: string): string {
+  return `/share-items/${itemId}/pages`;
+}
 
 export function getPageUrlPath(itemId: string, pageIndex: number, variant: PageVariant): string {
-  return `/share-items/${itemId}/pages/${pageIndex}/${variant}`;
+  return `${getPageListUrlPath(itemId)}/${pageIndex}/${variant}`;
 }

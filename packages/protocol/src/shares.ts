@@ -14,6 +14,7 @@ export type ShareErrorCode =
   | 'share_in_progress'
   | 'share_item_limit_exceeded'
   | 'share_item_not_found'
+  | 'share_room_changed'
   | 'take_over_pending'
   | 'take_over_expired'
   | 'stroke_limit_exceeded';
@@ -76,8 +77,11 @@ const pageViewportSchema = pageSchema.shape({
 
 export const shareCommandSchemas = {
   'share.addScreen': emptyPayloadSchema,
-  /** The client generates `itemId`. A photo with the ID of an existing photo item becomes its last page. */
-  'share.addFile': itemSchema.shape({ fileId: idField }),
+  /**
+   * The client generates `itemId`; a photo with the ID of an existing photo item becomes its last page.
+   * `roomId` is the room that the file was picked for, which the sender may have left during the upload.
+   */
+  'share.addFile': itemSchema.shape({ fileId: idField, roomId: idField.nullable() }),
   'share.activate': itemSchema,
   'share.removeItem': itemSchema,
   'share.stop': object({ shareId: idField }),

@@ -26,6 +26,7 @@ export const fileErrorMessages = defineMessages({
     en: 'The server could not prepare this file. Try again.',
     zh: '文件处理失败，请重试。',
   },
+  upload_interrupted: { en: 'The upload was interrupted.', zh: '上传已中断。' },
   upload_quota_exceeded: {
     en: 'You have reached the upload limit for this meeting.',
     zh: '您在本次会议中上传的文件已达上限。',

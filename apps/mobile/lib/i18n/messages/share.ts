@@ -15,6 +15,10 @@ export const shareErrorMessages = defineMessages({
     zh: `最多同时共享 ${MAX_SHARE_ITEM_COUNT} 项内容，请先移除一项。`,
   },
   share_item_not_found: { en: 'That is no longer being shared.', zh: '该内容已停止共享。' },
+  share_room_changed: {
+    en: 'You changed rooms, so this was not shared.',
+    zh: '您已切换会场，该内容未共享。',
+  },
   take_over_pending: {
     en: 'Someone else has already asked to present. Try again shortly.',
     zh: '已有其他人申请共享，请稍后再试。',
