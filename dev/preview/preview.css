@@ -21,6 +21,11 @@ body.fake-media::after {
   pointer-events: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The proportions of a phone's switch. */
 div:has(> input[role='switch']) {
   width: 50px !important;

@@ -1,5 +1,6 @@
 import { selectSelf } from '@xinglin/protocol';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
+import { useServices } from '@/context/ServicesContext';
 import { showDialog, type DialogAction } from '@/lib/dialogs';
 import { t } from '@/lib/i18n';
 import { useCommand } from './useCommand';
@@ -12,6 +13,7 @@ interface LeavePrompt {
 /** Asks before leaving. The host chooses between Leave and End. */
 export function useLeavePrompt(): LeavePrompt {
   const meeting = useActiveMeeting();
+  const { store } = useServices();
   const end = useCommand('meeting.end');
 
   function showPrompt(): void {
@@ -26,9 +28,11 @@ export function useLeavePrompt(): LeavePrompt {
       variant: isHost ? 'dangerOutline' : 'danger',
       onPress: () => meeting.leave(),
     };
+    const message = t(isHost ? 'call.hostLeaveMessage' : 'call.leaveMessage');
+    const unsentCount = store.getState().chat.queue.length;
     showDialog({
       title: t('call.leaveTitle'),
-      message: t(isHost ? 'call.hostLeaveMessage' : 'call.leaveMessage'),
+      message: unsentCount > 0 ? `${message}\n\n${t('chat.unsentWarning', { count: unsentCount })}` : message,
       actions: isHost ? [endAction, leaveAction] : [leaveAction],
     });
   }

@@ -1,33 +1,63 @@
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { SectionList, StyleSheet, type SectionListData } from 'react-native';
 import { PanelFooter, panelStyles } from '@/components/call/PanelBody';
-import { AppText, Button, Column, Divider } from '@/components/ui';
+import { AppText, Button, Divider } from '@/components/ui';
 import { useInvite } from '@/hooks/useInvite';
-import { useMeetingState } from '@/hooks/useMeetingState';
+import { useIsModerator, useMeetingState } from '@/hooks/useMeetingState';
 import { t } from '@/lib/i18n';
-import { selectParticipantIds } from '@/lib/participants/roster';
+import { selectRosterSections } from '@/lib/participants/roster';
+import { spacing } from '@/lib/theme';
+import { MuteAllButton } from './MuteAllButton';
+import { NameSearch, NoMatches } from './NameSearch';
 import { ParticipantRow } from './ParticipantRow';
-import { WaitingSection } from './WaitingSection';
+import { WaitingFooter, WaitingHeader, WaitingRow } from './WaitingSection';
+
+type RosterSection = SectionListData<string, { header: ReactElement; footer: ReactElement | null }>;
+
+function buildSections(waitingIds: string[], admittedIds: string[]): RosterSection[] {
+  const sections: RosterSection[] = [
+    {
+      key: 'waiting',
+      data: waitingIds,
+      header: <WaitingHeader waitingIds={waitingIds} />,
+      renderItem: ({ item }) => <WaitingRow participantId={item} />,
+      footer: <WaitingFooter />,
+    },
+    {
+      key: 'admitted',
+      data: admittedIds,
+      header: (
+        <AppText variant="overline" color="body" role="heading" style={styles.heading}>
+          {t('participants.admittedSection', { count: admittedIds.length })}
+        </AppText>
+      ),
+      renderItem: ({ item }) => <ParticipantRow participantId={item} />,
+      ItemSeparatorComponent: Divider,
+      footer: null,
+    },
+  ];
+  return sections.filter(({ data }) => data.length > 0);
+}
 
 export function ParticipantsPanel(): ReactElement {
-  const admittedIds = useMeetingState((state) => selectParticipantIds(state, 'admitted'));
+  const [query, setQuery] = useState('');
+  const { waitingIds, admittedIds } = useMeetingState((state) => selectRosterSections(state, query));
+  const isModerator = useIsModerator();
   const sendInvitation = useInvite();
   return (
     <>
-      <FlatList
-        data={admittedIds}
+      <SectionList
+        sections={buildSections(waitingIds, admittedIds)}
         keyExtractor={(participantId) => participantId}
-        renderItem={({ item }) => <ParticipantRow participantId={item} />}
-        ItemSeparatorComponent={Divider}
+        renderSectionHeader={({ section }) => section.header}
+        renderSectionFooter={({ section }) => section.footer}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={panelStyles.content}
-        ListHeaderComponent={
-          <Column gap="card">
-            <WaitingSection />
-            <AppText variant="overline" color="body" role="heading">
-              {t('participants.admittedSection', { count: admittedIds.length })}
-            </AppText>
-          </Column>
-        }
+        ListHeaderComponent={<NameSearch query={query} onChange={setQuery} />}
+        ListEmptyComponent={NoMatches}
       />
       <PanelFooter>
         <Button
@@ -37,7 +67,10 @@ export function ParticipantsPanel(): ReactElement {
           style={panelStyles.footerButton}
           onPress={sendInvitation}
         />
+        {isModerator && <MuteAllButton style={panelStyles.footerButton} />}
       </PanelFooter>
     </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { paddingTop: spacing.card } });

@@ -1,3 +1,20 @@
-export function ReactionsButton(): null {
-  return null;
+import { selectSelf } from '@xinglin/protocol';
+import type { ReactElement } from 'react';
+import { PanelButton } from '@/components/call/ToolbarButton';
+import { useMeetingState } from '@/hooks/useMeetingState';
+import { t } from '@/lib/i18n';
+
+/** Stays highlighted while the user's hand is raised, since their own tile may be off screen. */
+export function ReactionsButton(): ReactElement {
+  const isHandRaised = useMeetingState((state) => selectSelf(state).handRaisedAt !== null);
+  const caption = t('reactions.toolbarLabel');
+  return (
+    <PanelButton
+      panel="reactions"
+      icon="smile"
+      caption={caption}
+      label={isHandRaised ? `${caption}, ${t('reactions.handRaised')}` : caption}
+      appearance={isHandRaised ? 'active' : 'default'}
+    />
+  );
 }

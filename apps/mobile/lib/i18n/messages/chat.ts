@@ -11,14 +11,11 @@ export const chatMessages = defineMessages({
   to: { en: 'To', zh: '发送给' },
   sendTo: { en: 'Send to %{name}', zh: '发送给%{name}' },
   everyone: { en: 'Everyone', zh: '所有人' },
+  everyoneInRoom: { en: 'Everyone in %{roomName}', zh: '所有人（%{roomName}）' },
   private: { en: 'Private', zh: '私聊' },
   message: { en: 'Message', zh: '输入消息' },
   send: { en: 'Send', zh: '发送' },
-  length: { en: '%{length} / %{maxLength}', zh: '%{length} / %{maxLength}' },
-  tooLong: {
-    en: 'Up to %{maxLength} characters. This message has %{length}.',
-    zh: '最多 %{maxLength} 字，当前 %{length} 字。',
-  },
+  tooLong: { en: 'Shorten this to %{maxLength} characters.', zh: '消息最多 %{maxLength} 字，请删减后发送。' },
   recipientLeft: {
     en: '%{name} is no longer in this room. Choose who to send to.',
     zh: '%{name}已不在本会场，请重新选择发送对象。',
@@ -28,6 +25,13 @@ export const chatMessages = defineMessages({
   onlyTo: { en: 'Only to %{name}', zh: '私聊给%{name}' },
   sending: { en: 'Sending…', zh: '发送中…' },
   unsent: { en: 'Not sent yet', zh: '未发送' },
+  unsentWarning: {
+    en: {
+      one: 'Your unsent chat message will be deleted.',
+      other: 'Your %{count} unsent chat messages will be deleted.',
+    },
+    zh: '%{count} 条未发送的消息将被删除。',
+  },
   failed: { en: 'Could not send. %{reason}', zh: '发送失败：%{reason}' },
   copy: { en: 'Copy', zh: '复制' },
   copied: { en: 'Message copied', zh: '已复制' },
@@ -38,5 +42,9 @@ export const chatMessages = defineMessages({
 
 export const chatErrorMessages = defineMessages({
   chat_room_left: { en: 'It was written for a room that you have left.', zh: '您已离开该消息所属的会场。' },
+  chat_message_expired: {
+    en: 'It waited too long. Tap it to try again.',
+    zh: '等待时间过长，可点击消息重试。',
+  },
   chat_recipient_left: { en: 'The recipient is no longer in this room.', zh: '对方已不在本会场。' },
 });
