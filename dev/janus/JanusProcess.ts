@@ -4,11 +4,29 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { generateToken } from '../../apps/server/src/security/secrets';
+import { assertInNamespace } from '../network/Namespace';
 import { findFreePort, waitForPort } from '../ports';
 
 const UNUSED_PLUGINS =
   'audiobridge duktape echotest lua nosip recordplay sip streaming textroom videocall voicemail';
 const UNUSED_TRANSPORTS = 'http mqtt nanomsg pfunix rabbitmq';
+
+/** The settings in which the benchmarks' baseline differs from this product, as Janus configuration text. */
+export interface JanusProfile {
+  general: string;
+  media: string;
+  nat: string;
+  videoRoom: string;
+}
+
+function buildProductProfile(apiSecret: string): JanusProfile {
+  return {
+    general: `api_secret = "${apiSecret}"; event_loops = 2; session_timeout = 90; reclaim_session_timeout = 90`,
+    media: 'rtp_port_range = "20000-29999"; min_nack_queue = 1000',
+    nat: 'ice_lite = true; ice_tcp = true; ignore_mdns = true',
+    videoRoom: 'general: { string_ids = true }',
+  };
+}
 
 function listLibraries(names: string): string {
   return names
@@ -17,25 +35,34 @@ function listLibraries(names: string): string {
     .join();
 }
 
-function buildConfigFiles(apiSecret: string, port: number, logFile: string): Record<string, string> {
+function buildConfigFiles(profile: JanusProfile, port: number, logFile: string): Record<string, string> {
   const mediaInterface = process.env.XINGLIN_MEDIA_INTERFACE;
   return {
     'janus.jcfg': `
       general: {
-        api_secret = "${apiSecret}"; event_loops = 2; session_timeout = 90; reclaim_session_timeout = 90
+        ${profile.general}
         log_to_file = "${logFile}"; debug_colors = false
       }
-      media: { rtp_port_range = "20000-29999"; min_nack_queue = 1000; slowlink_threshold = 4 }
+      media: { ${profile.media} }
       nat: {
-        ice_lite = true; ice_tcp = true; ignore_mdns = true
+        ${profile.nat}
         ${mediaInterface ? `ice_enforce_list = "${mediaInterface}"` : ''}
       }
       plugins: { disable = "${listLibraries(UNUSED_PLUGINS)}" }
       transports: { disable = "${listLibraries(UNUSED_TRANSPORTS)}" }
       loggers: { disable = "libjanus_jsonlog.so" }`,
     'janus.transport.websockets.jcfg': `general: { json = "compact"; ws = true; ws_ip = "127.0.0.1"; ws_port = ${port} }`,
-    'janus.plugin.videoroom.jcfg': 'general: { string_ids = true }',
+    'janus.plugin.videoroom.jcfg': profile.videoRoom,
   };
+}
+
+/** The watchdog's stdin closes however this process ends, a fatal signal included. */
+function killOnParentExit(child: ChildProcess): void {
+  const watchdog = spawn('sh', ['-c', `read line; kill -KILL ${child.pid}`], {
+    stdio: ['pipe', 'ignore', 'ignore'],
+    detached: true,
+  });
+  child.once('exit', () => watchdog.kill('SIGKILL'));
 }
 
 /** A Janus instance with a temporary configuration, for development and tests. */
@@ -48,13 +75,13 @@ export class JanusProcess {
     private readonly port: number,
   ) {}
 
-  static async launch(): Promise<JanusProcess> {
+  static async launch(profile?: JanusProfile): Promise<JanusProcess> {
     const janus = new JanusProcess(
       await mkdtemp(path.join(tmpdir(), 'xinglin-janus-')),
       await findFreePort(),
     );
     for (const [name, content] of Object.entries(
-      buildConfigFiles(janus.apiSecret, janus.port, janus.logFile),
+      buildConfigFiles(profile ?? buildProductProfile(janus.apiSecret), janus.port, janus.logFile),
     )) {
       await writeFile(path.join(janus.directory, name), `${content}\n`);
     }
@@ -63,11 +90,9 @@ export class JanusProcess {
   }
 
   /** For tests and benchmarks, which must not bind the machine's real interface. */
-  static launchInNamespace(): Promise<JanusProcess> {
-    if (!process.env.XINGLIN_MEDIA_INTERFACE) {
-      throw new Error('XINGLIN_MEDIA_INTERFACE is not set: run this through dev/janus/run-in-namespace.sh');
-    }
-    return JanusProcess.launch();
+  static launchInNamespace(profile?: JanusProfile): Promise<JanusProcess> {
+    assertInNamespace();
+    return JanusProcess.launch(profile);
   }
 
   get url(): string {
@@ -83,12 +108,12 @@ export class JanusProcess {
   }
 
   async start(): Promise<void> {
+    // Its own process group keeps Ctrl-C from ending Janus before the server has closed its sessions.
     const child = spawn('janus', ['-F', this.directory, '-C', path.join(this.directory, 'janus.jcfg')], {
       stdio: 'ignore',
+      detached: true,
     });
-    const killChild = (): void => void child.kill('SIGKILL');
-    process.once('exit', killChild);
-    child.once('exit', () => process.off('exit', killChild));
+    killOnParentExit(child);
     this.child = child;
     await waitForPort(this.port).catch(async (error: unknown) => {
       throw new Error(`Janus did not start:\n${await readFile(this.logFile, 'utf8')}`, { cause: error });

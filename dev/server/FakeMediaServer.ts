@@ -34,6 +34,7 @@ export class FakeMediaServer implements MediaServer {
           session.plan = plan;
         },
         async acceptAnswer() {},
+        async requestKeyframes() {},
         detach() {},
       },
     };
@@ -42,6 +43,8 @@ export class FakeMediaServer implements MediaServer {
   resumeSession(record: MediaSessionRecord): Promise<AttachedMediaSession> {
     return this.openSession(record);
   }
+
+  async stopRecording(): Promise<void> {}
 
   async closeSession({ id }: MediaSessionRecord): Promise<void> {
     this.sessionsById.delete(id);

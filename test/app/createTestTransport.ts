@@ -1,4 +1,8 @@
-import { EMPTY_REMOTE_STREAMS, type MediaTransport } from '@/lib/media/transport/MediaTransport';
+import {
+  EMPTY_REMOTE_STREAMS,
+  GOOD_MEDIA_HEALTH,
+  type MediaTransport,
+} from '@/lib/media/transport/MediaTransport';
 import { trackSpeakers } from '@/lib/media/transport/trackSpeakers';
 import { ValueStore } from '@/lib/ValueStore';
 
@@ -10,6 +14,8 @@ export function createTestTransport(channel): MediaTransport {
   return {
     remoteStreams,
     speakingIds,
+    health: new ValueStore(GOOD_MEDIA_HEALTH),
+    restartIce: jest.fn(),
     sendStreams: jest.fn(),
     setOriginalAudio: jest.fn(),
     close: jest.fn(),

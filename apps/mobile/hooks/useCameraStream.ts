@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
-import { useStoreValue } from './useStore';
+import { useAppSelector, useStoreValue } from './useStore';
 
 /** A participant's camera, requested at the quality that `tileSize` needs. A `tileSize` of `null` requests none. */
 export function useCameraStream(participantId: string, tileSize: number | null): MediaStream | null {
@@ -8,12 +8,18 @@ export function useCameraStream(participantId: string, tileSize: number | null):
   const isSelf = participantId === grant.participantId;
   const localStream = useStoreValue(media.localStreams, ({ camera }) => (isSelf ? camera : null));
   const remoteStream = useStoreValue(media.remoteStreams, ({ cameras }) => cameras[participantId] ?? null);
+  const isSpeaker = useAppSelector(({ gallery }) => gallery.activeSpeakerId === participantId);
+  const size = useAppSelector(({ connection }) => (connection.isAudioOnly && !isSelf ? null : tileSize));
+  // The last frame of a paused camera would pass for live video.
+  const isPaused = useAppSelector(
+    ({ connection }) =>
+      connection.linkStatusesByParticipantId[participantId] === 'cameraPaused' ||
+      connection.mediaHealth.pausedCameraIds.includes(participantId),
+  );
   useEffect(
     () =>
-      isSelf || tileSize === null
-        ? undefined
-        : media.transport.registerTile({ participantId, size: tileSize }),
-    [media, participantId, isSelf, tileSize],
+      isSelf || size === null ? undefined : media.transport.registerTile({ participantId, size, isSpeaker }),
+    [media, participantId, isSelf, size, isSpeaker],
   );
-  return tileSize === null ? null : (localStream ?? remoteStream);
+  return size === null ? null : (localStream ?? (isPaused ? null : remoteStream));
 }

@@ -2,6 +2,7 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { createStore, restoreStore, type AppStore } from '@/store/store';
 import { AccountSession } from './account/AccountSession';
 import type { Adapters } from './adapters';
+import { ParticipationStorage } from './connection/ParticipationStorage';
 import type { ActiveMeeting } from './meeting/ActiveMeeting';
 import { navigationRef } from './navigation';
 import { ACCOUNT_QUERY_KEY, createQueryClient } from './queryClient';
@@ -14,6 +15,7 @@ export interface AppServices {
   queryClient: QueryClient;
   account: AccountSession;
   activeMeeting: ValueStore<ActiveMeeting | null>;
+  participationStorage: ParticipationStorage;
 }
 
 export async function createServices(adapters: Adapters): Promise<AppServices> {
@@ -21,9 +23,12 @@ export async function createServices(adapters: Adapters): Promise<AppServices> {
   const queryClient = createQueryClient();
   const account = new AccountSession(adapters);
   const activeMeeting = new ValueStore<ActiveMeeting | null>(null);
+  const participationStorage = new ParticipationStorage(adapters.secureStorage);
 
   onlineManager.subscribe(() => void account.revokePendingToken());
   account.on('cleared', () => queryClient.removeQueries({ queryKey: [ACCOUNT_QUERY_KEY] }));
+  // The next user of a shared tablet must not return to a meeting as its host.
+  account.on('cleared', () => participationStorage.clearParticipation());
   account.on('expired', () => {
     // A call has its own token and is not interrupted.
     if (!activeMeeting.getValue()) {
@@ -32,6 +37,10 @@ export async function createServices(adapters: Adapters): Promise<AppServices> {
   });
 
   // A keystore that cannot be read, as after a restore from backup, leaves the user signed out.
-  await Promise.allSettled([restoreStore(store), account.restoreSession()]);
-  return { adapters, store, queryClient, account, activeMeeting };
+  await Promise.allSettled([
+    restoreStore(store),
+    account.restoreSession(),
+    participationStorage.restoreParticipation(),
+  ]);
+  return { adapters, store, queryClient, account, activeMeeting, participationStorage };
 }

@@ -39,6 +39,7 @@ export const colors = {
   callText: '#F8FAFC',
   callSecondary: '#94A3B8',
   callSpeaking: '#4ADE80',
+  callWarning: '#FCD34D',
   callMuted: '#F87171',
   transparent: 'transparent',
 } as const;

@@ -2,6 +2,8 @@ import { selectRoomParticipants, selectScreenPresenterId, type Participant } fro
 import { shallowEqual } from 'react-redux';
 import {
   EMPTY_REMOTE_STREAMS,
+  GOOD_MEDIA_HEALTH,
+  type MediaHealth,
   type MediaTransport,
   type VisibleTile,
 } from '@/lib/media/transport/MediaTransport';
@@ -12,21 +14,32 @@ import { browserCapture } from './browserCapture';
 import { createDrawingStream } from './drawingStream';
 import { MONITOR_DRAWING } from './fakeCapture';
 
+declare global {
+  interface Window {
+    /** Shows the states of a degraded link, from a test or the browser's console. */
+    simulateMediaHealth?: (changes: Partial<MediaHealth>) => void;
+  }
+}
+
 /** Sends nothing, and draws each remote stream locally. The first unmuted participant counts as speaking. */
 export class FakeTransport implements MediaTransport {
   readonly remoteStreams = new ValueStore(EMPTY_REMOTE_STREAMS);
   readonly speakingIds = new ValueStore<string[]>([]);
+  readonly health = new ValueStore(GOOD_MEDIA_HEALTH);
   private readonly tiles = new Set<VisibleTile>();
   private readonly streamsByDrawing = new Map<string, MediaStream>();
   private readonly unsubscribe: Unsubscribe;
 
   constructor(private readonly channel: MeetingChannel) {
     this.unsubscribe = channel.onStateChange(() => this.publishStreams());
+    window.simulateMediaHealth = (changes) => this.health.setValue({ ...GOOD_MEDIA_HEALTH, ...changes });
   }
 
   sendStreams(): void {}
 
   setOriginalAudio(): void {}
+
+  restartIce(): void {}
 
   registerTile(tile: VisibleTile): Unsubscribe {
     this.tiles.add(tile);

@@ -9,6 +9,7 @@ import {
   type ErrorBody,
   type ErrorCode,
   type MeetingEvent,
+  type ReportedLinkStatus,
   type RequestName,
   type RequestPayloads,
   type RequestResults,
@@ -16,9 +17,11 @@ import {
   type SignalPayloads,
   type SocketAuth,
 } from '@xinglin/protocol';
-import { io, type Socket } from 'socket.io-client';
+import { EventEmitter } from 'eventemitter3';
+import type { Socket } from 'socket.io-client';
 import { ValueStore, type Unsubscribe } from '../ValueStore';
-import { getRetryDelayMs, RECONNECT_WINDOW_MS } from './retryPolicy';
+import { getSocketLiveness, HEARTBEAT_INTERVAL_MS, type SocketTimes } from './retryPolicy';
+import { SocketConnector } from './SocketConnector';
 
 export type ConnectionStatus = 'connecting' | 'connected' | 'reconnecting' | 'disconnected';
 
@@ -33,62 +36,62 @@ const CLOSE_REASONS_BY_ERROR: Partial<Record<ErrorCode, CloseReason>> = {
 /** The socket of one participation. It reconnects by itself until the reconnect window ends. */
 export class MeetingSocket {
   readonly status = new ValueStore<ConnectionStatus>('connecting');
-  private readonly socket: Socket;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private windowTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
+  /** Sent with each heartbeat, for the other participants to see. */
+  linkStatus: ReportedLinkStatus = 'good';
+  private readonly connector: SocketConnector;
+  private readonly signals = new EventEmitter<string>();
+  private readonly times: SocketTimes = { silentSinceMs: null, reconnectingSinceMs: null };
+  private socket: Socket | undefined;
+  private hasSnapshot = false;
+  private hasAbandonedAuthentication = false;
+  private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private clockOffsetMs = 0;
 
-  constructor(serverUrl: string, auth: SocketAuth, onEvent: (event: MeetingEvent) => void) {
-    this.socket = io(serverUrl, {
-      auth,
-      transports: ['websocket'],
-      forceNew: true,
-      autoConnect: false,
-      reconnection: false,
-    });
-    this.socket.onAny((name: string, payload: unknown) => {
-      if (isEventName(name)) {
-        onEvent({ name, payload } as MeetingEvent);
-      }
-    });
-    this.socket.on('meeting.snapshot', () => this.handleSnapshot());
-    this.socket.on('disconnect', (reason) => {
-      if (reason !== 'io client disconnect') {
-        this.scheduleRetry();
-      }
-    });
-    this.socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
-      const reason = error.data && CLOSE_REASONS_BY_ERROR[error.data.code];
-      if (reason) {
-        onEvent({ name: 'connection.close', payload: { reason } });
-      } else {
-        this.scheduleRetry();
-      }
-    });
+  constructor(
+    serverUrl: string,
+    auth: SocketAuth,
+    private readonly onEvent: (event: MeetingEvent) => void,
+  ) {
+    this.connector = new SocketConnector(serverUrl, auth, (socket) => this.adoptSocket(socket));
   }
 
   get isConnected(): boolean {
     return this.status.getValue() === 'connected';
   }
 
+  /** Changes with each new socket, but not when a stalled socket responds again. */
+  get connectionId(): string | undefined {
+    return this.socket?.id;
+  }
+
   /** The server's clock, which deadlines refer to. The phone's own clock may be wrong. */
   getServerTimeMs = (): number => Date.now() + this.clockOffsetMs;
 
+  /** Connects at once, in place of any current socket. */
   connect(): void {
-    if (this.status.getValue() === 'disconnected') {
-      this.status.setValue('reconnecting');
+    this.closeSocket();
+    this.times.silentSinceMs = Date.now();
+    this.heartbeatTimer ??= setInterval(() => this.checkLiveness(), HEARTBEAT_INTERVAL_MS);
+    this.retryImmediately();
+    if (this.status.getValue() !== 'connecting') {
+      this.startReconnecting();
     }
-    this.socket.disconnect().connect();
+  }
+
+  /** Skips the backoff. A stalled socket stays open until another has opened. */
+  retryImmediately(): void {
+    this.connector.cancelAttempts();
+    this.connector.scheduleAttempt();
   }
 
   disconnect(): void {
-    this.stopRetrying();
-    this.socket.disconnect();
-    this.status.setValue('disconnected');
+    clearInterval(this.heartbeatTimer);
+    this.heartbeatTimer = undefined;
+    this.closeSocket();
+    this.stopReconnecting('disconnected');
   }
 
-  /** Calls the listener after each connect, once the new snapshot has been applied. */
+  /** Calls the listener whenever the status returns to `connected`. A new socket's snapshot is applied first. */
   onConnect(listener: () => void): Unsubscribe {
     return this.status.subscribe(() => {
       if (this.isConnected) {
@@ -101,8 +104,8 @@ export class MeetingSocket {
     name: Name,
     listener: (payload: SignalPayloads[Name]) => void,
   ): Unsubscribe {
-    this.socket.on<string>(name, listener);
-    return () => this.socket.off<string>(name, listener);
+    this.signals.on(name, listener);
+    return () => this.signals.off(name, listener);
   }
 
   waitUntilConnected(): Promise<void> {
@@ -117,32 +120,94 @@ export class MeetingSocket {
         unsubscribe();
         reject(new AppError('timeout', `The socket did not connect within ${REQUEST_TIMEOUT_MS} ms`));
       }, REQUEST_TIMEOUT_MS);
-      const unsubscribe = this.onConnect(() => {
+      const unsubscribe = this.status.subscribe(() => {
+        if (this.status.getValue() === 'reconnecting') {
+          return;
+        }
         clearTimeout(timer);
         unsubscribe();
-        resolve();
+        if (this.isConnected) {
+          resolve();
+        } else {
+          reject(new AppError('network_unavailable', 'The socket was closed before it connected'));
+        }
       });
     });
   }
 
   /** The command's events have been applied by the time it resolves. */
   async sendCommand<Name extends CommandName>(name: Name, payload: CommandPayloads[Name]): Promise<void> {
-    await sendSocketMessage(this.socket, name, payload);
+    await this.sendMessage(name, payload);
   }
 
   sendRequest<Name extends RequestName>(
     name: Name,
     payload: RequestPayloads[Name],
   ): Promise<RequestResults[Name]> {
-    return sendSocketMessage(this.socket, name, payload);
+    return this.sendMessage(name, payload);
   }
 
-  private handleSnapshot(): void {
-    if (!this.isConnected) {
-      this.stopRetrying();
+  private sendMessage<Result>(name: string, payload: unknown): Promise<Result> {
+    return this.socket
+      ? sendSocketMessage(this.socket, name, payload)
+      : Promise.reject(new AppError('network_unavailable', `${name} was not sent because no socket is open`));
+  }
+
+  private adoptSocket(socket: Socket): void {
+    this.closeSocket();
+    this.socket = socket;
+    this.times.silentSinceMs = Date.now();
+    socket.onAny((name: string, payload: unknown) => this.handleMessage(name, payload));
+    socket.on('disconnect', () => this.handleSocketLoss());
+    socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
+      const reason = error.data && CLOSE_REASONS_BY_ERROR[error.data.code];
+      if (reason) {
+        this.onEvent({ name: 'connection.close', payload: { reason } });
+      } else {
+        this.handleSocketLoss();
+      }
+    });
+    socket.connect();
+  }
+
+  private closeSocket(): void {
+    this.hasAbandonedAuthentication ||= this.socket !== undefined && !this.hasSnapshot;
+    this.socket?.off().offAny().disconnect();
+    this.socket = undefined;
+    this.hasSnapshot = false;
+    this.times.silentSinceMs = null;
+  }
+
+  private handleMessage(name: string, payload: unknown): void {
+    this.recordResponse();
+    if (isEventName(name)) {
+      this.handleEvent({ name, payload } as MeetingEvent);
+    } else {
+      this.signals.emit(name, payload);
+    }
+  }
+
+  private handleEvent(event: MeetingEvent): void {
+    const isReplaced = event.name === 'connection.close' && event.payload.reason === 'replaced';
+    if (isReplaced && this.hasAbandonedAuthentication) {
+      // TCP can deliver a closed socket's authentication late, and the server then prefers that socket.
+      this.hasAbandonedAuthentication = false;
+      this.handleSocketLoss();
+      return;
+    }
+    this.onEvent(event);
+    if (event.name === 'meeting.snapshot' && this.socket && !this.hasSnapshot) {
+      this.hasSnapshot = true;
       // After a failure the previous offset stays until the next connect.
       this.synchronizeClock().catch(() => undefined);
-      this.status.setValue('connected');
+      this.recordResponse();
+    }
+  }
+
+  private recordResponse(): void {
+    if (this.hasSnapshot) {
+      this.times.silentSinceMs = null;
+      this.stopReconnecting('connected');
     }
   }
 
@@ -152,18 +217,41 @@ export class MeetingSocket {
     this.clockOffsetMs = serverTimeMs - (sentAtMs + Date.now()) / 2;
   }
 
-  private scheduleRetry(): void {
-    clearTimeout(this.retryTimer);
-    this.windowTimer ??= setTimeout(() => this.disconnect(), RECONNECT_WINDOW_MS);
-    this.retryTimer = setTimeout(() => this.connect(), getRetryDelayMs(this.failureCount));
-    this.failureCount += 1;
+  private checkLiveness(): void {
+    const liveness = getSocketLiveness(this.times, Date.now());
+    if (liveness === 'expired') {
+      this.disconnect();
+    } else if (liveness === 'dead') {
+      this.handleSocketLoss();
+    } else if (liveness === 'stalled') {
+      this.startReconnecting();
+    }
+    if (this.hasSnapshot) {
+      this.times.silentSinceMs ??= Date.now();
+      this.sendRequest('connection.heartbeat', { linkStatus: this.linkStatus }).then(
+        () => this.recordResponse(),
+        () => undefined,
+      );
+    }
+  }
+
+  private handleSocketLoss(): void {
+    this.closeSocket();
+    this.startReconnecting();
+  }
+
+  private startReconnecting(): void {
+    const isAuthenticating = this.socket !== undefined && !this.hasSnapshot;
+    if (!isAuthenticating) {
+      this.connector.scheduleAttempt();
+    }
+    this.times.reconnectingSinceMs ??= Date.now();
     this.status.setValue('reconnecting');
   }
 
-  private stopRetrying(): void {
-    clearTimeout(this.retryTimer);
-    clearTimeout(this.windowTimer);
-    this.windowTimer = undefined;
-    this.failureCount = 0;
+  private stopReconnecting(status: 'connected' | 'disconnected'): void {
+    this.connector.cancelAttempts();
+    this.times.reconnectingSinceMs = null;
+    this.status.setValue(status);
   }
 }

@@ -9,18 +9,24 @@ import { MEETING_CONTROLLERS } from './controllers';
 
 function exitMeetingScreen({ meeting }: JoinGrant, reason: CloseReason): void {
   dismissOverlay();
-  // Back on Pre-join has left the screen already, and the error boundary unmounts the navigator.
-  if (!navigationRef.isReady() || navigationRef.getCurrentRoute()?.name !== 'Meeting') {
+  // The error boundary unmounts the navigator.
+  if (!navigationRef.isReady()) {
     return;
   }
-  returnToTab('Home');
+  if (navigationRef.getCurrentRoute()?.name === 'Meeting') {
+    returnToTab('Home');
+  }
   if (reason === 'expired') {
     navigationRef.navigate('Join', { invitation: { number: meeting.number }, isExpired: true });
   }
 }
 
-/** Connects with the grant and shows the meeting's screen until the participation closes. */
-export function openMeeting(services: AppServices, grant: JoinGrant, displayName: string): void {
+/** Makes the grant's meeting the active one, with its controllers running and its socket not yet connected. */
+export function startParticipation(
+  services: AppServices,
+  grant: JoinGrant,
+  displayName: string,
+): ActiveMeeting {
   const { store, queryClient, activeMeeting } = services;
   const participation = { meetingId: grant.meeting.id, participantId: grant.participantId };
   activeMeeting.getValue()?.leave();
@@ -37,7 +43,12 @@ export function openMeeting(services: AppServices, grant: JoinGrant, displayName
     exitMeetingScreen(grant, reason);
   });
 
-  meeting.socket.connect();
   activeMeeting.setValue(meeting);
+  return meeting;
+}
+
+/** Connects with the grant and shows the meeting's screen until the participation closes. */
+export function openMeeting(services: AppServices, grant: JoinGrant, displayName: string): void {
+  startParticipation(services, grant, displayName).socket.connect();
   navigationRef.navigate('Meeting');
 }

@@ -1,4 +1,4 @@
-import { AppError, type MediaNegotiation, type VideoDemand } from '@xinglin/protocol';
+import { AppError, type MediaNegotiation, type RequestPayloads } from '@xinglin/protocol';
 import pLimit from 'p-limit';
 import type { Services } from '../feature';
 import type { Connection } from '../realtime/Connection';
@@ -26,7 +26,7 @@ function createClosedError(sessionId: string): AppError {
 export class MediaRelay {
   private readonly negotiationQueue = pLimit(1);
   private current: { session: MediaSessionRecord; controller: MediaSessionController } | undefined;
-  private videoDemand: VideoDemand[] | null = null;
+  private videoDemand: RequestPayloads['media.setVideoDemand'] | undefined;
   private plan: MediaPlan = EMPTY_MEDIA_PLAN;
   private isDisconnected = false;
 
@@ -78,7 +78,11 @@ export class MediaRelay {
     await this.current.controller.acceptAnswer(sdp);
   }
 
-  setVideoDemand(videoDemand: VideoDemand[]): void {
+  async requestKeyframes(): Promise<void> {
+    await this.current?.controller.requestKeyframes();
+  }
+
+  setVideoDemand(videoDemand: RequestPayloads['media.setVideoDemand']): void {
     this.videoDemand = videoDemand;
     this.reconcileMedia();
   }
@@ -99,7 +103,8 @@ export class MediaRelay {
     this.plan = planMedia({
       state,
       sessionRoomId: this.current.session.roomId,
-      videoDemand: this.videoDemand,
+      videoDemand: this.videoDemand?.cameras ?? null,
+      isScreenPaused: this.videoDemand?.isScreenPaused,
       dataDirectory: this.services.config.dataDirectory,
     });
     this.current.controller.applyPlan(this.plan);

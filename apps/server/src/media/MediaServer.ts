@@ -20,7 +20,6 @@ export interface Subscription {
   participantId: string;
   source: MediaSource;
   spatialLayer: number;
-  temporalLayer: number;
 }
 
 /** What the media server should be doing for one participant. */
@@ -42,6 +41,7 @@ export interface MediaSessionController {
   /** Idempotent. The controller converges on the latest plan. */
   applyPlan(plan: MediaPlan): void;
   acceptAnswer(sdp: string): Promise<void>;
+  requestKeyframes(): Promise<void>;
   /** Gives up control and leaves the media flowing. */
   detach(): void;
 }
@@ -66,6 +66,8 @@ export interface MediaServer {
     options: ResumeOptions,
     listener: MediaSessionListener,
   ): Promise<AttachedMediaSession>;
+  /** For a session that no process controls. */
+  stopRecording(session: MediaSessionRecord): Promise<void>;
   closeSession(session: MediaSessionRecord): Promise<void>;
   closeMeeting(meetingId: string): Promise<void>;
   disconnect(): void;

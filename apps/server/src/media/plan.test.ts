@@ -25,7 +25,7 @@ describe('planMedia', () => {
   });
 
   it('subscribes to the cameras in the demand and no others', () => {
-    const videoDemand = [{ participantId: 'c', spatialLayer: 1, temporalLayer: 2 }];
+    const videoDemand = [{ participantId: 'c', spatialLayer: 1 }];
 
     const plan = planFor([{ id: 'a' }, { id: 'b' }, { id: 'c' }], { videoDemand });
 
@@ -35,7 +35,7 @@ describe('planMedia', () => {
   it.each([{ roomId: 'room-1' }, { state: 'waiting' }])(
     'ignores a demand for a participant with %j',
     (fields) => {
-      const videoDemand = [{ participantId: 'b', spatialLayer: 1, temporalLayer: 2 }];
+      const videoDemand = [{ participantId: 'b', spatialLayer: 1 }];
 
       expect(planFor([{ id: 'a' }, { id: 'b', ...fields }], { videoDemand }).subscriptions).toEqual([]);
     },

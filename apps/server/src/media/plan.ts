@@ -21,6 +21,7 @@ export interface MediaPlanInput {
   sessionRoomId: string | null;
   /** `null` until the client has reported its tiles. */
   videoDemand: VideoDemand[] | null;
+  isScreenPaused?: boolean;
   dataDirectory: string;
 }
 
@@ -35,12 +36,11 @@ function listActiveSources(state: MeetingState, participant: Participant): Media
 
 /** Predicting the first page starts video a round trip before the client could ask for it. */
 function predictVideoDemand(others: Participant[]): VideoDemand[] {
-  return others
-    .slice(0, INITIAL_CAMERA_COUNT)
-    .map(({ id }) => ({ participantId: id, spatialLayer: 0, temporalLayer: 2 }));
+  return others.slice(0, INITIAL_CAMERA_COUNT).map(({ id }) => ({ participantId: id, spatialLayer: 0 }));
 }
 
-export function planMedia({ state, sessionRoomId, videoDemand, dataDirectory }: MediaPlanInput): MediaPlan {
+export function planMedia(input: MediaPlanInput): MediaPlan {
+  const { state, sessionRoomId, videoDemand, isScreenPaused, dataDirectory } = input;
   const self = selectSelf(state);
   if (self.state !== 'admitted' || self.roomId !== sessionRoomId) {
     return EMPTY_MEDIA_PLAN;
@@ -49,8 +49,11 @@ export function planMedia({ state, sessionRoomId, videoDemand, dataDirectory }: 
   const cameras = videoDemand ?? predictVideoDemand(others);
   const subscriptions = others.flatMap((other) =>
     listActiveSources(state, other).flatMap((source): Subscription[] => {
+      if (source === 'screen' && isScreenPaused) {
+        return [];
+      }
       if (source !== 'camera') {
-        return [{ participantId: other.id, source, spatialLayer: 2, temporalLayer: 2 }];
+        return [{ participantId: other.id, source, spatialLayer: 2 }];
       }
       const demand = cameras.find(({ participantId }) => participantId === other.id);
       return demand ? [{ ...demand, source }] : [];

@@ -1,39 +1,59 @@
 import { MEDIA_SOURCES, type IceServer, type MediaSource, type SubscriberOffer } from '@xinglin/protocol';
 import type { WebRtcAdapter } from '../adapters';
 import type { LocalStreams } from '../capture/LocalCapture';
+import type { StatsEntry, StatsReading } from './LinkSampler';
 import type { RemoteStreams } from './MediaTransport';
 import { configureOpus } from './opusSdp';
+import type { Connectivity } from './recoveryPolicy';
 import { SEND_ENCODINGS } from './simulcast';
 
 const CONFIGURATION: RTCConfiguration = { bundlePolicy: 'max-bundle' };
 
+async function listStats(connection: RTCPeerConnection): Promise<StatsEntry[]> {
+  const entries: StatsEntry[] = [];
+  (await connection.getStats()).forEach((entry: StatsEntry) => entries.push(entry));
+  return entries;
+}
+
 /** The publishing and the subscribing peer connection of one media session. */
 export class PeerConnections {
-  readonly publisher: RTCPeerConnection;
-  readonly subscriber: RTCPeerConnection;
   screenMid: string | undefined;
+  lastAnswerSdp: string | undefined;
+  private readonly connections: Record<'publisher' | 'subscriber', RTCPeerConnection>;
   private readonly senders: Map<MediaSource, RTCRtpSender>;
-  private readonly sentStreams = new Map<MediaSource, MediaStream | null>();
+  private readonly sentTracks = new Map<MediaSource, { track: MediaStreamTrack | null }>();
   private videoStreams = new Map<string, MediaStream>();
+  private isClosed = false;
 
   constructor(
     private readonly webRtc: WebRtcAdapter,
-    onFailure: () => void,
+    onStateChange: () => void,
   ) {
-    this.publisher = webRtc.createPeerConnection(CONFIGURATION);
-    this.subscriber = webRtc.createPeerConnection(CONFIGURATION);
+    this.connections = {
+      publisher: webRtc.createPeerConnection(CONFIGURATION),
+      subscriber: webRtc.createPeerConnection(CONFIGURATION),
+    };
     this.senders = new Map(MEDIA_SOURCES.map((source) => [source, this.addSender(source)]));
-    for (const connection of [this.publisher, this.subscriber]) {
-      connection.addEventListener('connectionstatechange', () => {
-        if (connection.connectionState === 'failed') {
-          onFailure();
-        }
-      });
-    }
+    this.publisher.addEventListener('connectionstatechange', onStateChange);
+    this.subscriber.addEventListener('connectionstatechange', onStateChange);
   }
 
-  get isConnected(): boolean {
-    return [this.publisher, this.subscriber].every(({ connectionState }) => connectionState === 'connected');
+  get connectivity(): Connectivity {
+    const states = Object.values(this.connections).map(({ connectionState }) => connectionState);
+    if (states.some((state) => ['disconnected', 'failed', 'closed'].includes(state))) {
+      return 'interrupted';
+    }
+    return states.every((state) => state === 'connected') ? 'connected' : 'connecting';
+  }
+
+  private get publisher(): RTCPeerConnection {
+    this.assertOpen();
+    return this.connections.publisher;
+  }
+
+  private get subscriber(): RTCPeerConnection {
+    this.assertOpen();
+    return this.connections.subscriber;
   }
 
   setIceServers(iceServers: IceServer[]): void {
@@ -63,28 +83,53 @@ export class PeerConnections {
     }
   }
 
-  async answerOffer(offer: SubscriberOffer): Promise<{ sdp: string; remoteStreams: RemoteStreams }> {
+  async createAnswer(offer: SubscriberOffer): Promise<string> {
     await this.subscriber.setRemoteDescription({ type: 'offer', sdp: configureOpus(offer.sdp) });
-    const answer = await this.subscriber.createAnswer();
-    const sdp = configureOpus(answer.sdp ?? '');
+    const { sdp = '' } = await this.subscriber.createAnswer();
+    return configureOpus(sdp);
+  }
+
+  async applyAnswer(offer: SubscriberOffer, sdp: string): Promise<RemoteStreams> {
+    this.lastAnswerSdp = sdp;
     await this.subscriber.setLocalDescription({ type: 'answer', sdp });
-    return { sdp, remoteStreams: this.mapRemoteStreams(offer) };
+    return this.mapRemoteStreams(offer);
   }
 
   async sendStreams(streams: LocalStreams): Promise<void> {
     const replacements = [...this.senders].map(async ([source, sender]) => {
-      if (streams[source] !== (this.sentStreams.get(source) ?? null)) {
-        this.sentStreams.set(source, streams[source]);
-        await sender.replaceTrack(streams[source]?.getTracks()[0] ?? null);
+      const request = { track: streams[source]?.getTracks()[0] ?? null };
+      if (request.track === (this.sentTracks.get(source)?.track ?? null)) {
+        return;
+      }
+      this.sentTracks.set(source, request);
+      await sender.replaceTrack(request.track);
+      // The phone's binding resolves even when the replacement has failed.
+      if (this.sentTracks.get(source) === request && sender.track !== request.track) {
+        throw new Error(`replaceTrack failed for the ${source} sender`);
       }
     });
     await Promise.all(replacements);
   }
 
+  async readStats(): Promise<StatsReading> {
+    const [publisher, subscriber] = await Promise.all([
+      listStats(this.publisher),
+      listStats(this.subscriber),
+    ]);
+    return { atMs: Date.now(), publisher, subscriber };
+  }
+
   close(): void {
+    this.isClosed = true;
     this.videoStreams.forEach((stream) => this.webRtc.releaseStream(stream));
-    this.publisher.close();
-    this.subscriber.close();
+    Object.values(this.connections).forEach((connection) => connection.close());
+  }
+
+  /** On Android, a call on a closed peer connection crashes the app. */
+  private assertOpen(): void {
+    if (this.isClosed) {
+      throw new Error('The peer connections are closed');
+    }
   }
 
   private addSender(source: MediaSource): RTCRtpSender {

@@ -1,14 +1,35 @@
-import type { MeetingSocket } from '../../connection/MeetingSocket';
+import { selectParticipant, selectScreenPresenterId, type MeetingState } from '@xinglin/protocol';
+import type { MeetingChannel } from '../../meeting/MeetingChannel';
 import type { Unsubscribe } from '../../ValueStore';
+import { adaptDownlink, INITIAL_DOWNLINK_STATE } from './downlinkPolicy';
+import type { LinkSample } from './LinkSampler';
 import type { VisibleTile } from './MediaTransport';
-import { buildVideoDemand } from './simulcast';
+import {
+  listAllocations,
+  selectAllocation,
+  type SharedContent,
+  type VideoAllocation,
+} from './videoAllocation';
 
-/** Tells the server which cameras are on screen. Changes made in one render are sent together. */
+function selectReceivedContent(state: MeetingState): SharedContent {
+  if (!state.share || state.share.presenterId === state.selfId) {
+    return 'none';
+  }
+  return selectScreenPresenterId(state) ? 'screen' : 'file';
+}
+
+/** Tells the server which video to send: what is on screen, as far as the downlink carries it. */
 export class VideoDemandReporter {
   private readonly tiles = new Set<VisibleTile>();
+  private downlink = INITIAL_DOWNLINK_STATE;
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private lastReport: string | undefined;
 
-  constructor(private readonly socket: MeetingSocket) {}
+  constructor(private readonly channel: MeetingChannel) {}
+
+  get allocation(): VideoAllocation {
+    return selectAllocation(this.listAllocations(), this.downlink);
+  }
 
   registerTile(tile: VisibleTile): Unsubscribe {
     this.tiles.add(tile);
@@ -19,22 +40,44 @@ export class VideoDemandReporter {
     };
   }
 
-  /** The server keeps the demand only for as long as one socket lasts. */
-  repeatReport(): void {
+  addSample(sample: LinkSample): void {
+    this.downlink = adaptDownlink(this.downlink, sample, this.listAllocations());
+    this.scheduleReport();
+  }
+
+  resetBudget(): void {
+    this.downlink = INITIAL_DOWNLINK_STATE;
+  }
+
+  /** Before the first report it does nothing, because an empty one would cancel the server's prediction. */
+  refreshReport(): void {
     if (this.timer !== undefined) {
       this.sendReport();
     }
   }
 
+  /** Changes made in one render are sent together. */
   private scheduleReport(): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.sendReport(), 0);
   }
 
+  private listAllocations(): VideoAllocation[] {
+    const state = this.channel.getState();
+    const tiles = [...this.tiles].filter((tile) => selectParticipant(state, tile.participantId)?.videoOn);
+    return listAllocations(tiles, selectReceivedContent(state));
+  }
+
   private sendReport(): void {
-    // A report that is lost with the socket is repeated after the reconnect.
-    this.socket
-      .sendRequest('media.setVideoDemand', { cameras: buildVideoDemand([...this.tiles]) })
-      .catch(() => undefined);
+    const { socket } = this.channel;
+    const { cameras, isScreenPaused } = this.allocation;
+    // The server keeps the demand only for as long as one socket lasts.
+    const report = JSON.stringify([socket.connectionId, cameras, isScreenPaused]);
+    if (report !== this.lastReport) {
+      this.lastReport = report;
+      socket.sendRequest('media.setVideoDemand', { cameras, isScreenPaused }).catch(() => {
+        this.lastReport = undefined;
+      });
+    }
   }
 }

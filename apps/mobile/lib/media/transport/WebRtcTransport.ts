@@ -1,184 +1,129 @@
-import { hasErrorCode, selectSelf, type MediaNegotiation, type SubscriberOffer } from '@xinglin/protocol';
-import pLimit from 'p-limit';
-import { getRetryDelayMs } from '../../connection/retryPolicy';
+import { selectSelf } from '@xinglin/protocol';
 import type { MeetingChannel } from '../../meeting/MeetingChannel';
-import { ValueStore, type Unsubscribe } from '../../ValueStore';
+import { ValueStore, type ReadableStore, type Unsubscribe } from '../../ValueStore';
 import type { WebRtcAdapter } from '../adapters';
 import { EMPTY_LOCAL_STREAMS, type LocalStreams } from '../capture/LocalCapture';
-import { EMPTY_REMOTE_STREAMS, type MediaTransport, type VisibleTile } from './MediaTransport';
-import { PeerConnections } from './PeerConnections';
+import { isLinkWeak } from './linkCondition';
+import { LinkSampler, type LinkSample } from './LinkSampler';
+import {
+  GOOD_MEDIA_HEALTH,
+  type LinkQuality,
+  type MediaTransport,
+  type RemoteStreams,
+  type VisibleTile,
+} from './MediaTransport';
+import { UNAVAILABLE_NOTICE_DELAY_MS } from './recoveryPolicy';
+import { SessionSupervisor } from './SessionSupervisor';
 import { trackSpeakers } from './trackSpeakers';
+import { adaptUplink, INITIAL_UPLINK_STATE } from './uplinkPolicy';
+import { hasPausedVideo } from './videoAllocation';
 import { VideoDemandReporter } from './VideoDemandReporter';
 
-interface Session {
-  connections: PeerConnections;
-  roomId: string | null;
-  /** Set once the server has opened the session. */
-  id?: string;
-}
+const SAMPLE_INTERVAL_MS = 1000;
+const RECENT_SAMPLE_COUNT = 6;
 
-/** Negotiates with Janus through the server, and keeps one working session for the participant's room. */
+/** Carries media through Janus, and adapts what it sends and receives to the link. */
 export class WebRtcTransport implements MediaTransport {
-  readonly remoteStreams = new ValueStore(EMPTY_REMOTE_STREAMS);
+  readonly remoteStreams: ReadableStore<RemoteStreams>;
   readonly speakingIds = new ValueStore<string[]>([]);
+  readonly health = new ValueStore(GOOD_MEDIA_HEALTH);
+  private readonly supervisor: SessionSupervisor;
   private readonly demandReporter: VideoDemandReporter;
   private readonly subscriptions: Unsubscribe[];
-  private negotiationQueue = pLimit(1);
-  private session: Session | undefined;
+  private sampler = new LinkSampler();
+  private recentSamples: LinkSample[] = [];
+  private uplink = INITIAL_UPLINK_STATE;
   private localStreams = EMPTY_LOCAL_STREAMS;
-  private originalAudio = false;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
-  private isClosed = false;
+  private unconnectedSinceMs: number | null = null;
+  private wasAdmitted = false;
 
   constructor(
-    private readonly webRtc: WebRtcAdapter,
+    webRtc: WebRtcAdapter,
     private readonly channel: MeetingChannel,
   ) {
-    const { socket } = channel;
-    this.demandReporter = new VideoDemandReporter(socket);
+    this.supervisor = new SessionSupervisor(webRtc, channel);
+    this.demandReporter = new VideoDemandReporter(channel);
+    this.remoteStreams = this.supervisor.remoteStreams;
+    const timer = setInterval(() => this.monitorLink(), SAMPLE_INTERVAL_MS);
     this.subscriptions = [
       ...trackSpeakers(channel, this.speakingIds),
-      socket.onConnect(() => {
-        this.demandReporter.repeatReport();
-        this.recoverSession();
-      }),
-      channel.onStateChange(() => this.followRoomMove()),
-      socket.onSignal('media.interrupted', ({ sessionId }) => {
-        if (sessionId === this.session?.id) {
-          this.recoverSession();
-        }
-      }),
-      socket.onSignal('media.offer', ({ sessionId, offer }) =>
-        this.enqueueStep(async () => {
-          if (this.session?.id === sessionId) {
-            await this.answerOffer(this.session, sessionId, offer);
-          }
-        }),
-      ),
+      channel.socket.onConnect(() => this.demandReporter.refreshReport()),
+      channel.onStateChange(() => this.demandReporter.refreshReport()),
+      () => clearInterval(timer),
     ];
   }
 
   sendStreams(streams: LocalStreams): void {
-    const { session } = this;
     this.localStreams = streams;
-    session?.connections.sendStreams(streams).catch((error: unknown) => {
-      if (session === this.session) {
-        this.handleFailure(error);
-      }
-    });
+    this.supervisor.sendStreams(this.uplink.isCameraPaused ? { ...streams, camera: null } : streams);
   }
 
   setOriginalAudio(originalAudio: boolean): void {
-    if (originalAudio !== this.originalAudio) {
-      this.originalAudio = originalAudio;
-      this.enqueueStep(() => this.session?.connections.applyOriginalAudio(originalAudio));
-    }
+    this.supervisor.setOriginalAudio(originalAudio);
   }
 
   registerTile(tile: VisibleTile): Unsubscribe {
     return this.demandReporter.registerTile(tile);
   }
 
+  /** What was measured on the previous network no longer applies. */
+  restartIce(): void {
+    this.sampler = new LinkSampler();
+    this.uplink = INITIAL_UPLINK_STATE;
+    this.demandReporter.resetBudget();
+    this.supervisor.restartIce();
+  }
+
   close(): void {
-    this.isClosed = true;
-    clearTimeout(this.retryTimer);
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    this.discardSession();
+    this.supervisor.close();
   }
 
-  private followRoomMove(): void {
-    if (this.session && this.session.roomId !== selectSelf(this.channel.getState()).roomId) {
-      this.discardSession();
-      this.recoverSession();
+  private monitorLink(): void {
+    this.supervisor.checkConnectivity();
+    const isConnected = this.supervisor.connections?.connectivity === 'connected';
+    const isFailing = !isConnected && this.channel.socket.isConnected;
+    this.unconnectedSinceMs = isFailing ? (this.unconnectedSinceMs ?? Date.now()) : null;
+    this.publishHealth();
+    void this.sampleLink();
+  }
+
+  private async sampleLink(): Promise<void> {
+    // The session can close while its statistics are read.
+    const reading = await this.supervisor.connections?.readStats().catch(() => undefined);
+    const sample = reading && this.sampler.addReading(reading);
+    if (sample && this.wasAdmitted) {
+      const { microphone, camera } = this.localStreams;
+      this.recentSamples = [...this.recentSamples, sample].slice(-RECENT_SAMPLE_COUNT);
+      this.uplink = adaptUplink(this.uplink, sample, microphone !== null && camera !== null);
+      this.demandReporter.addSample(sample);
+      this.sendStreams(this.localStreams);
+      this.publishHealth();
     }
+    this.wasAdmitted = selectSelf(this.channel.getState()).state === 'admitted';
   }
 
-  private enqueueStep(step: () => Promise<void> | undefined): void {
-    const queue = this.negotiationQueue;
-    queue(step).catch((error: unknown) => {
-      if (queue === this.negotiationQueue) {
-        this.handleFailure(error);
-      }
-    });
-  }
-
-  private handleFailure(error: unknown): void {
-    // Losing the server says nothing about the peer connections, which may still be carrying the call.
-    if (!hasErrorCode(error, 'network_unavailable', 'timeout', 'internal_error')) {
-      this.discardSession();
+  private getQuality(isVideoPaused: boolean): LinkQuality {
+    const nowMs = Date.now();
+    if (nowMs - (this.unconnectedSinceMs ?? nowMs) >= UNAVAILABLE_NOTICE_DELAY_MS) {
+      return 'unavailable';
     }
-    clearTimeout(this.retryTimer);
-    if (!this.isClosed) {
-      const delayMs = this.failureCount === 0 ? 0 : getRetryDelayMs(this.failureCount);
-      this.retryTimer = setTimeout(() => this.recoverSession(), delayMs);
-      this.failureCount += 1;
+    if (isVideoPaused) {
+      return 'poor';
     }
+    return isLinkWeak(this.recentSamples) ? 'weak' : 'good';
   }
 
-  private recoverSession(): void {
-    this.enqueueStep(async () => {
-      if (!this.isClosed && this.channel.socket.isConnected) {
-        await (this.session?.id ? this.resumeSession(this.session, this.session.id) : this.openSession());
-        clearTimeout(this.retryTimer);
-        this.failureCount = 0;
-      }
-    });
-  }
-
-  private async openSession(): Promise<void> {
-    this.session?.connections.close();
-    const connections = new PeerConnections(this.webRtc, () => this.recoverSession());
-    const session: Session = { connections, roomId: selectSelf(this.channel.getState()).roomId };
-    this.session = session;
-    const offerSdp = await connections.createOffer(false);
-    const negotiation = await this.channel.socket.sendRequest('media.open', { offerSdp });
-    session.id = negotiation.sessionId;
-    this.sendStreams(this.localStreams);
-    await this.applyNegotiation(session, negotiation, offerSdp);
-  }
-
-  private async resumeSession(session: Session, sessionId: string): Promise<void> {
-    const { connections } = session;
-    const offerSdp = connections.isConnected ? undefined : await connections.createOffer(true);
-    const request = { sessionId, offerSdp, screenMid: connections.screenMid };
-    await this.applyNegotiation(
-      session,
-      await this.channel.socket.sendRequest('media.resume', request),
-      offerSdp,
-    );
-  }
-
-  private async applyNegotiation(
-    session: Session,
-    negotiation: MediaNegotiation,
-    offerSdp?: string,
-  ): Promise<void> {
-    const { sessionId, answerSdp, subscriberOffer, iceServers } = negotiation;
-    session.connections.setIceServers(iceServers);
-    await Promise.all([
-      offerSdp && answerSdp
-        ? session.connections.applyPublisherAnswer(offerSdp, answerSdp, this.originalAudio)
-        : undefined,
-      this.answerOffer(session, sessionId, subscriberOffer),
-    ]);
-  }
-
-  private async answerOffer(session: Session, sessionId: string, offer: SubscriberOffer): Promise<void> {
-    const { sdp, remoteStreams } = await session.connections.answerOffer(offer);
-    if (session === this.session) {
-      const acknowledged = this.channel.socket.sendRequest('media.answer', { sessionId, sdp });
-      this.remoteStreams.setValue(remoteStreams);
-      await acknowledged;
+  private publishHealth(): void {
+    const { allocation } = this.demandReporter;
+    const health = {
+      quality: this.getQuality(hasPausedVideo(allocation) || this.uplink.isCameraPaused),
+      pausedCameraIds: allocation.pausedCameraIds,
+      isScreenPaused: allocation.isScreenPaused,
+      isOwnCameraPaused: this.uplink.isCameraPaused,
+    };
+    if (JSON.stringify(health) !== JSON.stringify(this.health.getValue())) {
+      this.health.setValue(health);
     }
-  }
-
-  private discardSession(): void {
-    // An operation on a closed peer connection never settles, so its queue cannot be used again.
-    this.negotiationQueue.clearQueue();
-    this.negotiationQueue = pLimit(1);
-    this.session?.connections.close();
-    this.session = undefined;
-    this.remoteStreams.setValue(EMPTY_REMOTE_STREAMS);
   }
 }

@@ -26,7 +26,7 @@ export interface PluginResponse {
 }
 
 interface PendingRequest {
-  request: JanusRequest;
+  resolvesOnAck: boolean;
   resolve(message: JanusMessage): void;
   reject(error: Error): void;
 }
@@ -63,13 +63,14 @@ export class JanusClient {
     };
   }
 
-  async sendRequest(request: JanusRequest): Promise<JanusMessage> {
+  /** An `ack` normally only precedes the response. `resolvesOnAck` is for a request that gets nothing else. */
+  async sendRequest(request: JanusRequest, { resolvesOnAck = false } = {}): Promise<JanusMessage> {
     const socket = await this.connect();
     const transaction = randomUUID();
     let timer: NodeJS.Timeout | undefined;
     try {
       return await new Promise((resolve, reject) => {
-        this.pendingRequests.set(transaction, { request, resolve, reject });
+        this.pendingRequests.set(transaction, { resolvesOnAck, resolve, reject });
         timer = setTimeout(() => {
           reject(new AppError('media_unavailable', `Janus did not respond within ${RESPONSE_TIMEOUT_MS} ms`));
         }, RESPONSE_TIMEOUT_MS);
@@ -135,8 +136,7 @@ export class JanusClient {
       this.observersBySessionId.get(message.session_id ?? 0)?.onMessage(message);
     } else if (message.error) {
       pending.reject(new JanusError(message.error.code, message.error.reason));
-    } else if (message.janus !== 'ack' || pending.request.janus === 'keepalive') {
-      // For every other request, an `ack` only precedes the response.
+    } else if (message.janus !== 'ack' || pending.resolvesOnAck) {
       pending.resolve(message);
     }
   }

@@ -98,6 +98,20 @@ export class JanusMediaServer implements MediaServer {
     }
   }
 
+  async stopRecording({ instanceId, handles }: MediaSessionRecord): Promise<void> {
+    const client = this.clientsByUrl.get(instanceId);
+    if (!client || !handles) {
+      return;
+    }
+    const target = { session_id: handles.sessionId, handle_id: handles.publisherId };
+    const body = { request: 'configure', record: false };
+    // The plugin's response goes to the connection that last claimed the session.
+    await client
+      .sendRequest({ janus: 'message', ...target, body }, { resolvesOnAck: true })
+      .catch(ignoreJanusError(JANUS_ERROR_CODES.noSuchSession))
+      .catch(ignoreJanusError(JANUS_ERROR_CODES.noSuchHandle));
+  }
+
   async closeSession({ instanceId, handles }: MediaSessionRecord): Promise<void> {
     const client = this.clientsByUrl.get(instanceId);
     if (client && handles) {

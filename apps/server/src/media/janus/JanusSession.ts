@@ -50,7 +50,7 @@ export class JanusSession implements MediaSessionController {
     });
     this.keepaliveTimer = setInterval(() => {
       client
-        .sendRequest({ janus: 'keepalive', session_id: sessionId })
+        .sendRequest({ janus: 'keepalive', session_id: sessionId }, { resolvesOnAck: true })
         .catch((error: unknown) => this.interrupt(error));
     }, KEEPALIVE_INTERVAL_MS);
   }
@@ -78,10 +78,17 @@ export class JanusSession implements MediaSessionController {
     this.scheduleSynchronization();
   }
 
+  async requestKeyframes(): Promise<void> {
+    this.subscriber.resetLayers();
+    this.scheduleSynchronization();
+    await this.publisher.requestKeyframe();
+  }
+
   detach(): void {
     this.isDetached = true;
     clearInterval(this.keepaliveTimer);
     this.stopObserving();
+    this.publisher.detach();
   }
 
   private interrupt(error?: unknown): void {

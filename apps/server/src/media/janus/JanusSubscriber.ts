@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { AppError, MEDIA_SOURCES, type SubscribedStream, type SubscriberOffer } from '@xinglin/protocol';
 import { parse } from 'sdp-transform';
 import type { MediaSessionRecord, ResumeOptions, Subscription } from '../MediaServer';
@@ -9,7 +8,6 @@ import { getRoomName, type PluginRequester } from './room';
 
 // The first m-line holds the dummy publisher's audio, and is never removed.
 const DUMMY_MID = '0';
-const RESUME_TIMEOUT_MS = 500;
 
 export interface FeedSubscription extends Subscription {
   feedId: string;
@@ -23,15 +21,8 @@ function isSameStream(stream: NegotiatedStream, subscription: FeedSubscription):
   return stream.feedId === subscription.feedId && stream.source === subscription.source;
 }
 
-function toLayerFields({ spatialLayer, temporalLayer }: Subscription): {
-  substream: number;
-  temporal: number;
-} {
-  return { substream: spatialLayer, temporal: temporalLayer };
-}
-
-function getOfferSdp(response: PluginResponse | undefined): string {
-  if (!response?.jsep) {
+function getOfferSdp(response: PluginResponse): string {
+  if (!response.jsep) {
     throw new AppError('media_session_closed', 'Janus made no offer for the subscriber');
   }
   return response.jsep.sdp;
@@ -66,8 +57,8 @@ function readStreamsFromSdp(
 /** The handle on which a participant receives. Janus makes the offers, one at a time. */
 export class JanusSubscriber {
   private streams: NegotiatedStream[] = [];
-  /** The layers last requested on each video m-line since it was negotiated. */
-  private readonly layersByMid = new Map<string, string>();
+  /** The layer last requested on each video m-line since it was answered; `null` is none. */
+  private readonly layersByMid = new Map<string, number | null>();
   private isAwaitingAnswer = true;
 
   constructor(
@@ -89,14 +80,15 @@ export class JanusSubscriber {
 
   async resumeNegotiation(
     feeds: JanusFeed[],
-    { offerSdp, screenMid }: ResumeOptions,
+    { offerSdp, screenMid, lastAnswerSdp }: ResumeOptions,
   ): Promise<SubscriberOffer> {
-    // Janus never responds if its previous offer was lost with the socket.
-    const response = await Promise.race([
-      this.sendRequest({ request: 'configure', update: true, restart: offerSdp !== undefined }),
-      sleep(RESUME_TIMEOUT_MS, undefined),
-    ]);
-    const sdp = getOfferSdp(response);
+    // Janus makes no offer while it awaits an answer, as it does if its last offer was lost with the socket.
+    if (!lastAnswerSdp) {
+      throw new AppError('media_session_closed', 'A session cannot be resumed without lastAnswerSdp');
+    }
+    await this.acceptAnswer(lastAnswerSdp);
+    const restart = offerSdp !== undefined;
+    const sdp = getOfferSdp(await this.sendRequest({ request: 'configure', update: true, restart }));
     return this.recordOffer(sdp, readStreamsFromSdp(sdp, feeds, screenMid));
   }
 
@@ -105,18 +97,28 @@ export class JanusSubscriber {
     this.isAwaitingAnswer = false;
   }
 
+  /** Makes the next `applySubscriptions` request every layer again, and with it a keyframe. */
+  resetLayers(): void {
+    this.layersByMid.clear();
+  }
+
   /** Takes one step towards `subscriptions`, and returns an offer if the step needs an answer. */
   async applySubscriptions(subscriptions: FeedSubscription[]): Promise<SubscriberOffer | undefined> {
+    // On a congested link the answer may arrive only after the video has been reduced.
+    await this.applyLayers(subscriptions);
     if (this.isAwaitingAnswer) {
       return undefined;
     }
-    await this.applyLayers(subscriptions);
     const unsubscribe = this.streams
       .filter((stream) => !subscriptions.some((subscription) => isSameStream(stream, subscription)))
       .map(({ mid }) => ({ sub_mid: mid }));
     const subscribe = subscriptions
       .filter((subscription) => !this.streams.some((stream) => isSameStream(stream, subscription)))
-      .map((added) => ({ feed: added.feedId, mid: getSourceMid(added.source), ...toLayerFields(added) }));
+      .map((added) => ({
+        feed: added.feedId,
+        mid: getSourceMid(added.source),
+        substream: added.spatialLayer,
+      }));
     // Doing both in one update reuses an active m-line, which breaks lip sync and shows the previous feed.
     if (unsubscribe.length > 0) {
       unsubscribe.forEach(({ sub_mid: mid }) => this.layersByMid.delete(mid));
@@ -136,14 +138,15 @@ export class JanusSubscriber {
   private async applyLayers(subscriptions: FeedSubscription[]): Promise<void> {
     const streams = this.streams.flatMap((stream) => {
       const subscription = subscriptions.find((candidate) => isSameStream(stream, candidate));
-      if (!subscription || stream.source === 'microphone') {
+      const { mid, source } = stream;
+      const layer = subscription?.spatialLayer ?? null;
+      const isUnanswered = this.isAwaitingAnswer && !this.layersByMid.has(mid);
+      if (source === 'microphone' || isUnanswered || layer === this.layersByMid.get(mid)) {
         return [];
       }
-      const layers = toLayerFields(subscription);
-      const previousLayers = this.layersByMid.get(stream.mid);
-      this.layersByMid.set(stream.mid, JSON.stringify(layers));
+      this.layersByMid.set(mid, layer);
       // `send: true` also requests the keyframe that a newly answered m-line needs.
-      return previousLayers === JSON.stringify(layers) ? [] : [{ mid: stream.mid, send: true, ...layers }];
+      return [{ mid, send: layer !== null, substream: layer ?? undefined }];
     });
     if (streams.length > 0) {
       await this.sendRequest({ request: 'configure', streams });

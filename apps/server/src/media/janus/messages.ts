@@ -5,6 +5,7 @@ export const JANUS_ERROR_CODES = {
   roomExists: 427,
   noSuchFeed: 428,
   noSuchSession: 458,
+  noSuchHandle: 459,
 } as const;
 
 export interface Jsep {

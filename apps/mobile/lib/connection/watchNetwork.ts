@@ -1,0 +1,44 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import type { ActiveMeeting } from '../meeting/ActiveMeeting';
+import type { Unsubscribe } from '../ValueStore';
+
+function getNetworkId({ type, details }: NetInfoState): string {
+  return JSON.stringify([type, details && 'ipAddress' in details ? details.ipAddress : null]);
+}
+
+/** Reconnects as soon as the system reports a usable network, without waiting for a timeout. */
+export function watchNetwork({ socket, media }: ActiveMeeting): Unsubscribe[] {
+  let networkId: string | undefined;
+  let isOffline = false;
+
+  function retryIfReconnecting(): void {
+    if (socket.status.getValue() === 'reconnecting') {
+      socket.retryImmediately();
+    }
+  }
+
+  // Android also reports each change of signal strength.
+  function handleNetworkState(state: NetInfoState): void {
+    const wasOffline = isOffline;
+    isOffline = state.isConnected === false;
+    if (!state.isConnected) {
+      return;
+    }
+    const hasChanged = networkId !== undefined && networkId !== getNetworkId(state);
+    networkId = getNetworkId(state);
+    if (hasChanged && socket.status.getValue() !== 'disconnected') {
+      socket.connect();
+      media.transport.restartIce();
+    } else if (wasOffline) {
+      retryIfReconnecting();
+    }
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      retryIfReconnecting();
+    }
+  });
+  return [NetInfo.addEventListener(handleNetworkState), () => appStateSubscription.remove()];
+}

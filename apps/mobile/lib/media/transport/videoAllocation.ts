@@ -1,0 +1,86 @@
+import { MAX_VIDEO_SUBSCRIPTION_COUNT, type VideoDemand } from '@xinglin/protocol';
+import type { VisibleTile } from './MediaTransport';
+import { getLayerKbps, selectSpatialLayer } from './simulcast';
+
+const AUDIO_KBPS = 50;
+// Kept free for the pages of a shared file, or for a shared screen.
+const SHARE_KBPS = 200;
+
+// The highest layers of the first camera and of the others, from best to worst.
+const LAYER_LIMITS = [
+  { first: 2, others: 2 },
+  { first: 2, others: 1 },
+  { first: 2, others: 0 },
+  { first: 1, others: 0 },
+  { first: 0, others: 0 },
+];
+
+export type SharedContent = 'none' | 'file' | 'screen';
+
+/** One choice of the video to receive. */
+export interface VideoAllocation {
+  cameras: VideoDemand[];
+  pausedCameraIds: string[];
+  isScreenPaused: boolean;
+  /** Includes audio and the shared content. */
+  requiredKbps: number;
+}
+
+export interface DownlinkLimit {
+  budgetKbps: number;
+  /** Without this, every camera keeps at least its lowest layer, whatever the budget. */
+  canPauseVideo: boolean;
+}
+
+export function hasPausedVideo(video: Pick<VideoAllocation, 'pausedCameraIds' | 'isScreenPaused'>): boolean {
+  return video.pausedCameraIds.length > 0 || video.isScreenPaused;
+}
+
+/** One entry for each participant, at the layer of their largest tile: the speaker first, then by size. */
+function rankCameras(tiles: VisibleTile[]): VideoDemand[] {
+  const ranked = [...tiles].sort(
+    (first, second) =>
+      Number(second.isSpeaker) - Number(first.isSpeaker) ||
+      second.size - first.size ||
+      first.participantId.localeCompare(second.participantId),
+  );
+  return ranked
+    .filter(
+      (tile, index) => index === ranked.findIndex((other) => other.participantId === tile.participantId),
+    )
+    .slice(0, MAX_VIDEO_SUBSCRIPTION_COUNT)
+    .map(({ participantId, size }) => ({ participantId, spatialLayer: selectSpatialLayer(size) }));
+}
+
+/** From best to worst: lower layers, then fewer cameras with the speaker's last, then no shared screen. */
+export function listAllocations(tiles: VisibleTile[], sharedContent: SharedContent): VideoAllocation[] {
+  const ranked = rankCameras(tiles);
+  const reservedKbps = AUDIO_KBPS + (sharedContent === 'none' ? 0 : SHARE_KBPS);
+
+  function buildAllocation(cameraCount: number, limits = { first: 0, others: 0 }): VideoAllocation {
+    const cameras = ranked.slice(0, cameraCount).map(({ participantId, spatialLayer }, index) => ({
+      participantId,
+      spatialLayer: Math.min(spatialLayer, index === 0 ? limits.first : limits.others),
+    }));
+    return {
+      cameras,
+      pausedCameraIds: ranked.slice(cameraCount).map(({ participantId }) => participantId),
+      isScreenPaused: false,
+      requiredKbps: cameras.reduce((sum, { spatialLayer }) => sum + getLayerKbps(spatialLayer), reservedKbps),
+    };
+  }
+
+  const audioAlone = { ...buildAllocation(0), isScreenPaused: true, requiredKbps: AUDIO_KBPS };
+  return [
+    ...LAYER_LIMITS.map((limits) => buildAllocation(ranked.length, limits)),
+    ...ranked.map((_camera, index) => buildAllocation(ranked.length - 1 - index)),
+    ...(sharedContent === 'screen' ? [audioAlone] : []),
+  ];
+}
+
+/** The best allocation within the limit, or else the worst that the limit permits. */
+export function selectAllocation(allocations: VideoAllocation[], limit: DownlinkLimit): VideoAllocation {
+  return allocations
+    .filter((allocation) => limit.canPauseVideo || !hasPausedVideo(allocation))
+    .reduce((selected, next) => (selected.requiredKbps <= limit.budgetKbps ? selected : next));
+}
