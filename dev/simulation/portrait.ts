@@ -36,3 +36,8 @@ export function drawPortrait(name: string): string {
   const hash = hashName(name);
   return wrapInSvg(drawRoom(hash) + drawDoctor(hash));
 }
+
+/** The doctor of `drawPortrait`, without the room. */
+export function drawSilhouette(name: string): string {
+  return wrapInSvg(drawDoctor(hashName(name)));
+}

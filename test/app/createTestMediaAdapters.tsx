@@ -13,11 +13,18 @@ export function createTestMediaAdapters(): MediaAdapters {
     getUserMedia: async () => createEmptyStream(),
     captureScreen: async () => createEmptyStream(),
     stopCapture: jest.fn(),
+    background: { setImage: jest.fn(), processCamera: async (stream) => stream, onFrame: () => jest.fn() },
   };
   return {
     createSession: (channel) => new MediaSession(new LocalCapture(capture), createTestTransport(channel)),
     requestPermission: jest.fn(async () => true),
     hasPermission: jest.fn(async () => true),
+    systemCall: { startCall: jest.fn(() => jest.fn()), selectAudioRoute: jest.fn(async () => undefined) },
+    backgroundStorage: {
+      saveImage: jest.fn(),
+      getImageUri: (fileName) => `file:///backgrounds/${fileName}`,
+      deleteImage: jest.fn(),
+    },
     VideoView: ({ isMirrored }) => <View testID={isMirrored ? 'mirrored-video' : 'video'} />,
     CameraPreview: () => <View testID="camera-preview" />,
   };

@@ -17,6 +17,16 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
 }));
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+  return {
+    useAudioPlayer: () => player,
+    useAudioPlayerStatus: () => ({ playing: false }),
+    setAudioModeAsync: jest.fn(),
+    getRecordingPermissionsAsync: jest.fn(),
+    requestRecordingPermissionsAsync: jest.fn(),
+  };
+});
 
 // Jest has no layout engine, so no view would ever learn its size.
 jest.mock('@/components/ui/MeasuredView', () => ({

@@ -12,7 +12,9 @@ import { previewSettings } from '../settings';
 import { browserCapture, hasBrowserPermission, requestBrowserPermission } from './browserCapture';
 import { BrowserVideoView } from './BrowserVideoView';
 import { browserWebRtc } from './browserWebRtc';
+import { browserBackgroundStorage } from './canvasBackground';
 import { createFakeCapture } from './fakeCapture';
+import { fakeSystemCall } from './fakeSystemCall';
 import { FakeTransport } from './FakeTransport';
 
 const { usesFakeMedia } = previewSettings;
@@ -52,6 +54,8 @@ export const browserMediaAdapters: MediaAdapters = {
     ),
   requestPermission: usesFakeMedia ? isPermissionUnblocked : requestBrowserPermission,
   hasPermission: usesFakeMedia ? isPermissionUnblocked : hasBrowserPermission,
+  systemCall: fakeSystemCall,
+  backgroundStorage: browserBackgroundStorage,
   VideoView: BrowserVideoView,
   CameraPreview: BrowserCameraPreview,
 };

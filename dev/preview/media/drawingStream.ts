@@ -1,5 +1,9 @@
 const FRAME_INTERVAL_MS = 500;
 
+export function toDataUri(svg: string): string {
+  return `data:image/svg+xml,${encodeURIComponent(svg.trim())}`;
+}
+
 /** A video stream that shows an SVG drawing until its track is stopped. */
 export function createDrawingStream(svg: string): MediaStream {
   const canvas = document.createElement('canvas');
@@ -19,6 +23,6 @@ export function createDrawingStream(svg: string): MediaStream {
     Object.assign(canvas, { width: image.width, height: image.height });
     drawFrame();
   });
-  image.src = `data:image/svg+xml,${encodeURIComponent(svg.trim())}`;
+  image.src = toDataUri(svg);
   return stream;
 }

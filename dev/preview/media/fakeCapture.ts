@@ -1,6 +1,7 @@
 import type { CaptureAdapter } from '@/lib/media/adapters';
-import { drawPortrait } from '../../simulation/portrait';
+import { drawPortrait, drawSilhouette } from '../../simulation/portrait';
 import { browserCapture } from './browserCapture';
+import { createCanvasBackground } from './canvasBackground';
 import { createDrawingStream } from './drawingStream';
 
 const HEARTBEAT_PATH = 'h60l12-18 12 18h22l10 22 14-130 14 160 10-52h30q22-44 44 0h52';
@@ -21,5 +22,6 @@ export function createFakeCapture(displayName: string): CaptureAdapter {
       video ? createDrawingStream(drawPortrait(displayName)) : new MediaStream(),
     captureScreen: async () => createDrawingStream(MONITOR_DRAWING),
     stopCapture: browserCapture.stopCapture,
+    background: createCanvasBackground(drawSilhouette(displayName)),
   };
 }

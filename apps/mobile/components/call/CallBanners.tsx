@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BreakoutBanner } from '@/components/breakouts/BreakoutBanner';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { InterruptionBanner } from '@/components/devices/InterruptionBanner';
 import { PermissionBanner } from '@/components/devices/PermissionBanner';
 import { ArrivalBanner } from '@/components/participants/ArrivalBanner';
 import { ShareBanner } from '@/components/share/ShareBanner';
@@ -12,6 +13,7 @@ export function CallBanners(): ReactElement {
   return (
     <ScrollView bounces={false} style={styles.scroller} contentContainerStyle={styles.banners}>
       <ConnectionBanner />
+      <InterruptionBanner />
       <ShareBanner />
       <ArrivalBanner />
       <BreakoutBanner />

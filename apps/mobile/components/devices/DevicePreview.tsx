@@ -1,16 +1,19 @@
-import { selectSelf } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { AppText, Avatar, Column, IconButton, Row } from '@/components/ui';
+import { IconButton, Row } from '@/components/ui';
 import { useAdapters } from '@/context/ServicesContext';
 import { useDeviceToggle } from '@/hooks/useDeviceToggle';
-import { useMeetingState } from '@/hooks/useMeetingState';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectBackground } from '@/lib/backgrounds/selectBackground';
 import { t } from '@/lib/i18n';
 import type { DeviceKind } from '@/lib/media/adapters';
-import { colors, radii, spacing } from '@/lib/theme';
+import { allowsBackground } from '@/lib/media/capture/constraints';
+import { spacing } from '@/lib/theme';
 import { cameraSwitched } from '@/store/devicesSlice';
+import { PreviewFrame } from './PreviewFrame';
+import { SessionPreview } from './SessionPreview';
+import { SpeakerTestButton } from './SpeakerTestButton';
 
 const BUTTON_SIZE = 52;
 
@@ -24,17 +27,14 @@ export function DevicePreview({ isJoining }: { isJoining: boolean }): ReactEleme
   const dispatch = useDispatch();
   const { CameraPreview } = useAdapters().media;
   const { enabled, cameraFacing } = useAppSelector((state) => state.devices);
-  const displayName = useMeetingState((state) => selectSelf(state).displayName);
+  const background = useAppSelector(selectBackground);
+  const hasBackground = background.kind !== 'none' && allowsBackground(cameraFacing);
   return (
-    <View style={styles.preview}>
-      {enabled.camera && !isJoining ? (
-        <CameraPreview facing={cameraFacing} />
-      ) : (
-        <Column isFlexible gap="medium" align="center" justify="center">
-          <Avatar name={displayName} size={72} isSolid />
-          {!enabled.camera && <AppText color="callSecondary">{t('devices.cameraIsOff')}</AppText>}
-        </Column>
-      )}
+    <PreviewFrame
+      style={styles.preview}
+      video={hasBackground ? <SessionPreview /> : !isJoining && <CameraPreview facing={cameraFacing} />}
+    >
+      <SpeakerTestButton style={styles.speakerTest} />
       <Row gap="medium" justify="center" style={styles.controls}>
         <DeviceButton device="microphone" />
         <DeviceButton device="camera" />
@@ -47,18 +47,12 @@ export function DevicePreview({ isJoining }: { isJoining: boolean }): ReactEleme
           onPress={() => dispatch(cameraSwitched())}
         />
       </Row>
-    </View>
+    </PreviewFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    flex: 1,
-    minHeight: 220,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    borderRadius: radii.dialog,
-    backgroundColor: colors.callTile,
-  },
+  preview: { flex: 1, minHeight: 220 },
+  speakerTest: { position: 'absolute', top: spacing.medium, right: spacing.medium },
   controls: { padding: spacing.card },
 });

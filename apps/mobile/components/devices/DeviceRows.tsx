@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { ActionRow } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
-import { panelClosed } from '@/store/callSlice';
+import { panelClosed, panelOpened } from '@/store/callSlice';
 import { cameraSwitched } from '@/store/devicesSlice';
 import { OriginalAudioRow } from './OriginalAudioRow';
 
@@ -24,6 +24,12 @@ export function DeviceRows(): ReactElement {
         title={t('devices.switchCamera')}
         isDisabled={!isCameraOn}
         onPress={switchCamera}
+      />
+      <ActionRow
+        icon="image"
+        title={t('backgrounds.title')}
+        hasChevron
+        onPress={() => dispatch(panelOpened('background'))}
       />
       <OriginalAudioRow />
     </>

@@ -12,7 +12,7 @@ export function OriginalAudioRow(): ReactElement {
     <SwitchRow
       icon="activity"
       title={t('devices.originalAudio')}
-      hint={t('devices.originalAudioHint')}
+      hint={t(originalAudio ? 'devices.originalAudioOnHint' : 'devices.originalAudioHint')}
       value={originalAudio}
       onChange={(value) => dispatch(originalAudioChanged(value))}
     />

@@ -1,20 +1,17 @@
 import { selectSelf } from '@xinglin/protocol';
-import { AppState } from 'react-native';
-import { deviceToggled } from '@/store/devicesSlice';
+import { deviceToggled, selectLiveDevices } from '@/store/devicesSlice';
 import { t } from '../i18n';
 import type { DeviceKind } from '../media/adapters';
 import type { ActiveMeeting } from '../meeting/ActiveMeeting';
 import type { AppServices } from '../services';
 import { showToast } from '../toasts';
 import type { Unsubscribe } from '../ValueStore';
-import { recheckDeniedPermissions } from './permissions';
 
 const REPORT_RETRY_DELAY_MS = 1000;
 
 /** Keeps the media session and the server in step with the devices that the user has turned on. */
-export function startDeviceController(meeting: ActiveMeeting, services: AppServices): Unsubscribe[] {
+export function startDeviceController(meeting: ActiveMeeting, { store }: AppServices): Unsubscribe[] {
   const { media, socket } = meeting;
-  const { store } = services;
   let isReporting = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -28,7 +25,7 @@ export function startDeviceController(meeting: ActiveMeeting, services: AppServi
   }
 
   function reportDevices(): void {
-    const { microphone, camera } = store.getState().devices.enabled;
+    const { microphone, camera } = selectLiveDevices(store.getState().devices);
     const self = selectSelf(meeting.getState());
     const isCurrent = self.audioMuted === !microphone && self.videoOn === camera;
     if (isCurrent || isReporting || self.state === 'prejoin' || !socket.isConnected) {
@@ -44,9 +41,10 @@ export function startDeviceController(meeting: ActiveMeeting, services: AppServi
 
   function applyDevices(): void {
     const { devices, preferences } = store.getState();
+    const { microphone, camera } = selectLiveDevices(devices);
     media.setOriginalAudio(preferences.originalAudio);
-    media.setMuted(!devices.enabled.microphone);
-    media.setCamera(devices.enabled.camera ? devices.cameraFacing : null);
+    media.setMuted(!microphone);
+    media.setCamera(camera ? devices.cameraFacing : null);
     if (selectSelf(meeting.getState()).state === 'admitted') {
       media.join();
     }
@@ -61,12 +59,6 @@ export function startDeviceController(meeting: ActiveMeeting, services: AppServi
     }
   }
 
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      void recheckDeniedPermissions(services);
-    }
-  });
-
   return [
     store.subscribe(applyDevices),
     meeting.onStateChange(applyDevices),
@@ -79,7 +71,6 @@ export function startDeviceController(meeting: ActiveMeeting, services: AppServi
       disableDevice(device);
       showToast(t(`devices.${device}Failed`), 'danger');
     }),
-    () => appStateSubscription.remove(),
     () => clearTimeout(retryTimer),
   ];
 }

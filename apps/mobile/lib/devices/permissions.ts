@@ -13,8 +13,11 @@ export async function enableDevice({ adapters, store }: AppServices, device: Dev
 
 /** One after the other, because Android shows one permission prompt at a time. */
 export async function enableAllDevices(services: AppServices): Promise<void> {
+  const meeting = services.activeMeeting.getValue();
   for (const device of DEVICE_KINDS) {
-    await enableDevice(services, device);
+    if (services.activeMeeting.getValue() === meeting) {
+      await enableDevice(services, device);
+    }
   }
 }
 

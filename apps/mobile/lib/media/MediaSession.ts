@@ -1,3 +1,4 @@
+import type { BackgroundEffect, BackgroundFailure } from '../backgrounds/VirtualBackground';
 import type { ReadableStore, Unsubscribe } from '../ValueStore';
 import type { CameraFacing, DeviceKind } from './adapters';
 import type { LocalCapture, LocalStreams } from './capture/LocalCapture';
@@ -6,6 +7,8 @@ import type { MediaTransport, RemoteStreams } from './transport/MediaTransport';
 /** The audio and video of one participation: what the device captures, and the transport that carries it. */
 export class MediaSession {
   readonly localStreams: ReadableStore<LocalStreams>;
+  /** The local camera whenever it is open, whether or not it is being sent. */
+  readonly previewStream: ReadableStore<MediaStream | null>;
   readonly remoteStreams: ReadableStore<RemoteStreams>;
   /** In the order in which they started speaking. */
   readonly speakingIds: ReadableStore<string[]>;
@@ -15,6 +18,7 @@ export class MediaSession {
     readonly transport: MediaTransport,
   ) {
     this.localStreams = capture.streams;
+    this.previewStream = capture.previewStream;
     this.remoteStreams = transport.remoteStreams;
     this.speakingIds = transport.speakingIds;
     capture.streams.subscribe(() => transport.sendStreams(capture.streams.getValue()));
@@ -34,6 +38,17 @@ export class MediaSession {
     this.capture.updateSettings({ cameraFacing });
   }
 
+  /** Opens the camera, if it is on, before `join`. Nothing is sent. */
+  startPreview(): Unsubscribe {
+    this.capture.updateSettings({ isPreviewing: true });
+    return () => this.capture.updateSettings({ isPreviewing: false });
+  }
+
+  /** `null` shows the room. After any other call, no unprocessed frame of the front camera is sent. */
+  setBackground(effect: BackgroundEffect | null): void {
+    this.capture.setBackground(effect);
+  }
+
   setOriginalAudio(originalAudio: boolean): void {
     this.capture.updateSettings({ originalAudio });
     this.transport.setOriginalAudio(originalAudio);
@@ -51,6 +66,12 @@ export class MediaSession {
   onCaptureFailed(listener: (device: DeviceKind) => void): Unsubscribe {
     this.capture.on('failed', listener);
     return () => this.capture.off('failed', listener);
+  }
+
+  /** The session then continues without a background. */
+  onBackgroundFailed(listener: (failure: BackgroundFailure) => void): Unsubscribe {
+    this.capture.on('backgroundFailed', listener);
+    return () => this.capture.off('backgroundFailed', listener);
   }
 
   leave(): void {

@@ -1,25 +1,26 @@
 import { RTCView } from '@livekit/react-native-webrtc';
-import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
-import { Camera, CameraView } from 'expo-camera';
-import { StyleSheet } from 'react-native';
+import { CameraView } from 'expo-camera';
+import { Platform, StyleSheet } from 'react-native';
 import type { MediaAdapters } from '@/lib/media/adapters';
 import { LocalCapture } from '@/lib/media/capture/LocalCapture';
 import { MediaSession } from '@/lib/media/MediaSession';
 import { WebRtcTransport } from '@/lib/media/transport/WebRtcTransport';
-import { nativeCapture, nativeWebRtc, toNativeStream } from './webRtc';
-
-const PERMISSIONS = {
-  camera: { request: Camera.requestCameraPermissionsAsync, get: Camera.getCameraPermissionsAsync },
-  microphone: { request: requestRecordingPermissionsAsync, get: getRecordingPermissionsAsync },
-};
+import { androidSystemCall } from './androidSystemCall';
+import { iosSystemCall } from './iosSystemCall';
+import { nativeBackgroundStorage } from './nativeBackground';
+import { nativeCapture } from './nativeCapture';
+import { hasPermission, requestPermission } from './permissions';
+import { nativeWebRtc, toNativeStream } from './webRtc';
 
 export const nativeMediaAdapters: MediaAdapters = {
   createSession: (channel) =>
     new MediaSession(new LocalCapture(nativeCapture), new WebRtcTransport(nativeWebRtc, channel)),
-  requestPermission: async (device) => (await PERMISSIONS[device].request()).granted,
-  hasPermission: async (device) => (await PERMISSIONS[device].get()).granted,
+  requestPermission,
+  hasPermission,
+  systemCall: Platform.OS === 'ios' ? iosSystemCall : androidSystemCall,
+  backgroundStorage: nativeBackgroundStorage,
   CameraPreview: ({ facing }) => <CameraView facing={facing} style={StyleSheet.absoluteFill} />,
-  VideoView({ stream, width, height, fit, isMirrored }) {
+  VideoView({ stream, width, height, fit, isMirrored, isOverlay }) {
     const streamUrl = toNativeStream(stream).toURL();
     // Without the key, Android can keep drawing the previous stream's track.
     return (
@@ -28,6 +29,7 @@ export const nativeMediaAdapters: MediaAdapters = {
         streamURL={streamUrl}
         objectFit={fit}
         mirror={isMirrored}
+        zOrder={isOverlay ? 1 : 0}
         style={{ width, height }}
       />
     );

@@ -1,36 +1,36 @@
 import pLimit from 'p-limit';
-import type { CaptureAdapter } from '../adapters';
+import { shallowEqual } from 'react-redux';
 
-interface DeviceCaptureListener {
+interface DeviceDriver<Request> {
+  /** Rejects, or resolves to `null`, if the device does not open. */
+  openStream: (request: Request) => Promise<MediaStream | null>;
+  closeStream: (stream: MediaStream) => void;
   onStreamChange: () => void;
   onFailure: () => void;
 }
 
-/** Holds one device open with the latest constraints. */
-export class DeviceCapture {
+/** Holds one device open as the latest request describes. */
+export class DeviceCapture<Request extends object> {
   stream: MediaStream | null = null;
-  private constraints: MediaStreamConstraints | null = null;
+  private request: Request | null = null;
   // A phone cannot open a camera while another is open or opening.
   private readonly queue = pLimit(1);
 
-  constructor(
-    private readonly adapter: CaptureAdapter,
-    private readonly listener: DeviceCaptureListener,
-  ) {}
+  constructor(private readonly driver: DeviceDriver<Request>) {}
 
   get isRequested(): boolean {
-    return this.constraints !== null;
+    return this.request !== null;
   }
 
   /** `null` closes the device. */
-  setConstraints(constraints: MediaStreamConstraints | null): void {
-    if (JSON.stringify(constraints) === JSON.stringify(this.constraints)) {
+  setRequest(request: Request | null): void {
+    if (shallowEqual(request, this.request)) {
       return;
     }
-    this.constraints = constraints;
+    this.request = request;
     this.closeStream();
-    if (constraints) {
-      void this.queue(() => this.openStream(constraints));
+    if (request) {
+      void this.queue(() => this.openStream(request));
     }
   }
 
@@ -38,25 +38,25 @@ export class DeviceCapture {
     const { stream } = this;
     if (stream) {
       this.stream = null;
-      this.listener.onStreamChange();
-      this.adapter.stopCapture(stream);
+      this.driver.onStreamChange();
+      this.driver.closeStream(stream);
     }
   }
 
-  private async openStream(constraints: MediaStreamConstraints): Promise<void> {
-    if (constraints !== this.constraints) {
+  private async openStream(request: Request): Promise<void> {
+    if (request !== this.request) {
       return;
     }
-    const stream = await this.adapter.getUserMedia(constraints).catch(() => null);
-    const isCurrent = constraints === this.constraints;
+    const stream = await this.driver.openStream(request).catch(() => null);
+    const isCurrent = request === this.request;
     if (stream && isCurrent) {
       this.stream = stream;
-      this.listener.onStreamChange();
+      this.driver.onStreamChange();
     } else if (stream) {
-      this.adapter.stopCapture(stream);
+      this.driver.closeStream(stream);
     } else if (isCurrent) {
-      this.constraints = null;
-      this.listener.onFailure();
+      this.request = null;
+      this.driver.onFailure();
     }
   }
 }

@@ -1,10 +1,16 @@
 import type { MediaSource } from '@xinglin/protocol';
 import { EventEmitter } from 'eventemitter3';
 import { shallowEqual } from 'react-redux';
+import {
+  VirtualBackground,
+  type BackgroundEffect,
+  type BackgroundFailure,
+} from '../../backgrounds/VirtualBackground';
 import { ValueStore } from '../../ValueStore';
 import type { CameraFacing, CaptureAdapter, DeviceKind } from '../adapters';
-import { buildCameraConstraints, buildMicrophoneConstraints } from './constraints';
+import { allowsBackground, buildCameraConstraints, buildMicrophoneConstraints } from './constraints';
 import { DeviceCapture } from './DeviceCapture';
+import { ScreenCapture } from './ScreenCapture';
 
 /** What may be sent. A muted microphone is `null` here. */
 export type LocalStreams = Record<MediaSource, MediaStream | null>;
@@ -13,28 +19,55 @@ export const EMPTY_LOCAL_STREAMS: LocalStreams = { microphone: null, camera: nul
 
 interface CaptureSettings {
   isActive: boolean;
+  /** Opens the camera before the capture is active, without sending it. */
+  isPreviewing: boolean;
   isMuted: boolean;
   cameraFacing: CameraFacing | null;
+  hasBackground: boolean;
   originalAudio: boolean;
 }
 
-export class LocalCapture extends EventEmitter<{ failed: [DeviceKind] }> {
+interface MicrophoneRequest {
+  originalAudio: boolean;
+}
+
+/** A stream is processed for its whole life or not at all, so no raw frame can slip into a processed one. */
+interface CameraRequest {
+  facing: CameraFacing;
+  isProcessed: boolean;
+}
+
+export class LocalCapture extends EventEmitter<{
+  failed: [DeviceKind];
+  backgroundFailed: [BackgroundFailure];
+}> {
   readonly streams = new ValueStore(EMPTY_LOCAL_STREAMS);
-  private readonly microphone: DeviceCapture;
-  private readonly camera: DeviceCapture;
-  private screenStream: MediaStream | null = null;
+  readonly previewStream = new ValueStore<MediaStream | null>(null);
+  private readonly microphone: DeviceCapture<MicrophoneRequest>;
+  private readonly camera: DeviceCapture<CameraRequest>;
+  private readonly screen: ScreenCapture;
+  private readonly background: VirtualBackground;
   private settings: CaptureSettings = {
     isActive: false,
+    isPreviewing: false,
     isMuted: true,
     cameraFacing: null,
+    hasBackground: false,
     originalAudio: false,
   };
   private isClosed = false;
 
   constructor(private readonly adapter: CaptureAdapter) {
     super();
-    this.microphone = this.createDeviceCapture('microphone');
-    this.camera = this.createDeviceCapture('camera');
+    this.microphone = this.createDeviceCapture('microphone', ({ originalAudio }) =>
+      adapter.getUserMedia(buildMicrophoneConstraints(originalAudio)),
+    );
+    this.camera = this.createDeviceCapture('camera', (request) => this.openCamera(request));
+    this.screen = new ScreenCapture(adapter, () => this.publishStreams());
+    this.background = new VirtualBackground(adapter.background, (failure) => {
+      this.emit('backgroundFailed', failure);
+      this.setBackground(null);
+    });
   }
 
   updateSettings(changes: Partial<CaptureSettings>): void {
@@ -43,53 +76,80 @@ export class LocalCapture extends EventEmitter<{ failed: [DeviceKind] }> {
       return;
     }
     this.settings = settings;
-    const { isActive, isMuted, cameraFacing, originalAudio } = settings;
-    // A muted microphone stays open, disabled, so that unmuting loses no words.
-    const needsMicrophone = isActive && (!isMuted || this.microphone.isRequested);
-    this.microphone.setConstraints(needsMicrophone ? buildMicrophoneConstraints(originalAudio) : null);
-    this.camera.setConstraints(isActive && cameraFacing ? buildCameraConstraints(cameraFacing) : null);
+    this.microphone.setRequest(this.buildMicrophoneRequest());
+    this.camera.setRequest(this.buildCameraRequest());
     this.publishStreams();
+  }
+
+  setBackground(effect: BackgroundEffect | null): void {
+    if (!this.isClosed) {
+      this.background.setEffect(effect);
+      this.updateSettings({ hasBackground: effect !== null });
+    }
   }
 
   async startScreenCapture(): Promise<boolean> {
-    this.screenStream ??= await this.adapter.captureScreen();
-    if (this.isClosed) {
-      this.stopScreenCapture();
-    }
-    this.screenStream?.getVideoTracks()[0]?.addEventListener('ended', () => this.stopScreenCapture());
-    this.publishStreams();
-    return this.screenStream !== null;
+    return !this.isClosed && this.screen.start();
   }
 
   stopScreenCapture(): void {
-    const { screenStream } = this;
-    if (screenStream) {
-      this.screenStream = null;
-      this.publishStreams();
-      this.adapter.stopCapture(screenStream);
-    }
+    this.screen.stop();
   }
 
   close(): void {
-    this.updateSettings({ isActive: false });
-    this.stopScreenCapture();
     this.isClosed = true;
+    this.microphone.setRequest(null);
+    this.camera.setRequest(null);
+    this.screen.stop();
+    this.background.setEffect(null);
   }
 
-  private createDeviceCapture(device: DeviceKind): DeviceCapture {
-    return new DeviceCapture(this.adapter, {
+  private buildMicrophoneRequest(): MicrophoneRequest | null {
+    const { isActive, isMuted, originalAudio } = this.settings;
+    // A muted microphone stays open, disabled, so that unmuting loses no words.
+    return isActive && (!isMuted || this.microphone.isRequested) ? { originalAudio } : null;
+  }
+
+  private buildCameraRequest(): CameraRequest | null {
+    const { isActive, isPreviewing, cameraFacing, hasBackground } = this.settings;
+    if (!cameraFacing || !(isActive || isPreviewing)) {
+      return null;
+    }
+    return { facing: cameraFacing, isProcessed: hasBackground && allowsBackground(cameraFacing) };
+  }
+
+  private async openCamera({ facing, isProcessed }: CameraRequest): Promise<MediaStream | null> {
+    const cameraStream = await this.adapter.getUserMedia(buildCameraConstraints(facing));
+    if (!isProcessed) {
+      return cameraStream;
+    }
+    const processedStream = await this.background.processCamera(cameraStream);
+    if (!processedStream) {
+      this.adapter.stopCapture(cameraStream);
+    }
+    return processedStream;
+  }
+
+  private createDeviceCapture<Request extends object>(
+    device: DeviceKind,
+    openStream: (request: Request) => Promise<MediaStream | null>,
+  ): DeviceCapture<Request> {
+    return new DeviceCapture({
+      openStream,
+      closeStream: (stream) => this.adapter.stopCapture(stream),
       onStreamChange: () => this.publishStreams(),
       onFailure: () => this.emit('failed', device),
     });
   }
 
   private publishStreams(): void {
-    const { isMuted } = this.settings;
+    const { isActive, isMuted } = this.settings;
     this.microphone.stream?.getTracks().forEach((track) => (track.enabled = !isMuted));
+    this.previewStream.setValue(this.camera.stream);
     this.streams.setValue({
       microphone: isMuted ? null : this.microphone.stream,
-      camera: this.camera.stream,
-      screen: this.screenStream,
+      camera: isActive ? this.camera.stream : null,
+      screen: this.screen.stream,
     });
   }
 }

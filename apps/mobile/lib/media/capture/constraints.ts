@@ -11,6 +11,11 @@ export function buildMicrophoneConstraints(originalAudio: boolean): MediaStreamC
   return { audio };
 }
 
+/** The rear camera shows a patient or a scan, and a virtual background could erase part of either. */
+export function allowsBackground(facing: CameraFacing): boolean {
+  return facing === 'front';
+}
+
 export function buildCameraConstraints(facing: CameraFacing): MediaStreamConstraints {
   return {
     video: {
