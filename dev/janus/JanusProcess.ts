@@ -7,6 +7,8 @@ import { generateToken } from '../../apps/server/src/security/secrets';
 import { assertInNamespace } from '../network/Namespace';
 import { findFreePort, waitForPort } from '../ports';
 
+// The server has one secret for all of its instances.
+const API_SECRET = generateToken();
 const UNUSED_PLUGINS =
   'audiobridge duktape echotest lua nosip recordplay sip streaming textroom videocall voicemail';
 const UNUSED_TRANSPORTS = 'http mqtt nanomsg pfunix rabbitmq';
@@ -19,14 +21,12 @@ export interface JanusProfile {
   videoRoom: string;
 }
 
-function buildProductProfile(apiSecret: string): JanusProfile {
-  return {
-    general: `api_secret = "${apiSecret}"; event_loops = 2; session_timeout = 90; reclaim_session_timeout = 90`,
-    media: 'rtp_port_range = "20000-29999"; min_nack_queue = 1000',
-    nat: 'ice_lite = true; ice_tcp = true; ignore_mdns = true',
-    videoRoom: 'general: { string_ids = true }',
-  };
-}
+const PRODUCT_PROFILE: JanusProfile = {
+  general: `api_secret = "${API_SECRET}"; event_loops = 2; session_timeout = 90; reclaim_session_timeout = 90`,
+  media: 'rtp_port_range = "20000-29999"; min_nack_queue = 1000',
+  nat: 'ice_lite = true; ice_tcp = true; ignore_mdns = true',
+  videoRoom: 'general: { string_ids = true }',
+};
 
 function listLibraries(names: string): string {
   return names
@@ -67,7 +67,7 @@ function killOnParentExit(child: ChildProcess): void {
 
 /** A Janus instance with a temporary configuration, for development and tests. */
 export class JanusProcess {
-  readonly apiSecret = generateToken();
+  readonly apiSecret = API_SECRET;
   private child: ChildProcess | undefined;
 
   private constructor(
@@ -75,14 +75,12 @@ export class JanusProcess {
     private readonly port: number,
   ) {}
 
-  static async launch(profile?: JanusProfile): Promise<JanusProcess> {
+  static async launch(profile: JanusProfile = PRODUCT_PROFILE): Promise<JanusProcess> {
     const janus = new JanusProcess(
       await mkdtemp(path.join(tmpdir(), 'xinglin-janus-')),
       await findFreePort(),
     );
-    for (const [name, content] of Object.entries(
-      buildConfigFiles(profile ?? buildProductProfile(janus.apiSecret), janus.port, janus.logFile),
-    )) {
+    for (const [name, content] of Object.entries(buildConfigFiles(profile, janus.port, janus.logFile))) {
       await writeFile(path.join(janus.directory, name), `${content}\n`);
     }
     await janus.start();
