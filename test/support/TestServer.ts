@@ -8,6 +8,12 @@ import { findFreePort } from '../../dev/ports';
 import { generateToken } from '../../apps/server/src/security/secrets';
 import type { RunningServer } from '../../apps/server/src/createServer';
 
+export interface RequestOptions {
+  body?: unknown;
+  token?: string;
+  address?: string;
+}
+
 /** The real server on a database and a data directory of its own. */
 export class TestServer {
   private running: RunningServer;
@@ -64,7 +70,7 @@ export class TestServer {
   }
 
   /** Sends a JSON request, and returns the status and the parsed body. */
-  async sendRequest(method, route, { body, token, address }: { body?; token?; address? } = {}) {
+  async sendRequest(method: string, route: string, { body, token, address }: RequestOptions = {}) {
     const response = await fetch(this.url + route, {
       method,
       body: body === undefined ? undefined : JSON.stringify(body),

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { AppError } from '@xinglin/protocol';
+import { AppError, type JoinGrant } from '@xinglin/protocol';
 import { insertSession, toUser } from '../../apps/server/src/accounts/queries';
 import { createUser } from '../../apps/server/src/accounts/service';
 import { generateToken, hashToken } from '../../apps/server/src/security/secrets';
 import { SEED_HOST } from '../../dev/server/seed';
 import { HeadlessParticipant, requestJoinGrant } from '../../dev/simulation/HeadlessParticipant';
-import type { TestServer } from './TestServer';
+import type { RequestOptions, TestServer } from './TestServer';
 
 const DEVICES_ON = { audioMuted: false, videoOn: true };
 
-async function requestBody(server: TestServer, method, route, options) {
+async function requestBody(server: TestServer, method: string, route: string, options: RequestOptions) {
   const { body } = await server.sendRequest(method, route, options);
   if (body.error) {
     throw AppError.fromBody(body.error);
@@ -27,7 +27,7 @@ export async function createAccount(server: TestServer, fields = {}) {
 }
 
 /** Schedules a meeting that starts now and has no waiting room, unless `fields` say otherwise. */
-export function scheduleMeeting(server: TestServer, account, fields = {}) {
+export function scheduleMeeting(server: TestServer, account: { token: string }, fields = {}) {
   const body = {
     title: 'Stroke consultation',
     startAt: new Date().toISOString(),
@@ -37,13 +37,13 @@ export function scheduleMeeting(server: TestServer, account, fields = {}) {
   return requestBody(server, 'POST', '/meetings', { token: account.token, body });
 }
 
-export async function connectWithGrant(server: Pick<TestServer, 'url'>, grant) {
+export async function connectWithGrant(server: Pick<TestServer, 'url'>, grant: JoinGrant) {
   const participant = new HeadlessParticipant(server.url, grant);
   await participant.connect();
   return participant;
 }
 
-export async function joinAsHost(server: TestServer, account, meeting) {
+export async function joinAsHost(server: TestServer, account: { token: string }, meeting: { id: string }) {
   const grant = await requestBody(server, 'POST', `/meetings/${meeting.id}/start`, {
     token: account.token,
     body: {},
@@ -61,7 +61,11 @@ export async function startLiveMeeting(server: TestServer, fields = {}, accountF
 }
 
 /** A guest on Pre-join. `fields` are those of the resolve request. */
-export async function connectGuest(server: Pick<TestServer, 'url'>, meeting, fields = {}) {
+export async function connectGuest(
+  server: Pick<TestServer, 'url'>,
+  meeting: { number: string },
+  fields = {},
+) {
   const request = { number: meeting.number, name: 'Dr Lin', installationId: randomUUID(), ...fields };
   return connectWithGrant(server, await requestJoinGrant(server.url, request));
 }
@@ -69,7 +73,7 @@ export async function connectGuest(server: Pick<TestServer, 'url'>, meeting, fie
 /** A guest who has tapped Join, and so is waiting or admitted. */
 export async function joinAsGuest(
   server: Pick<TestServer, 'url'>,
-  meeting,
+  meeting: { number: string },
   fields = {},
   devices = DEVICES_ON,
 ) {
@@ -79,7 +83,11 @@ export async function joinAsGuest(
 }
 
 /** Guests named "Guest 1" to "Guest N", who join in that order. */
-export async function joinGuests(server: Pick<TestServer, 'url'>, meeting, guestCount) {
+export async function joinGuests(
+  server: Pick<TestServer, 'url'>,
+  meeting: { number: string },
+  guestCount: number,
+) {
   const guests: HeadlessParticipant[] = [];
   for (let index = 1; index <= guestCount; index += 1) {
     guests.push(await joinAsGuest(server, meeting, { name: `Guest ${index}` }));
