@@ -9,6 +9,7 @@ import { colors } from '@/lib/theme';
 import { JoinScreen } from './guest/JoinScreen';
 import { SettingsScreen } from './guest/SettingsScreen';
 import { MeetingEditorScreen } from './host/MeetingEditorScreen';
+import { RecordingPlayerScreen } from './host/RecordingPlayerScreen';
 import { SignInScreen } from './host/SignInScreen';
 import { MeetingScreen } from './meeting/MeetingScreen';
 import { TabNavigator } from './TabNavigator';
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
           component={MeetingEditorScreen}
           options={{ animation: 'slide_from_bottom' }}
         />
+        <Stack.Screen name="RecordingPlayer" component={RecordingPlayerScreen} />
         <Stack.Screen name="Meeting" component={MeetingScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -12,6 +12,7 @@ import type { TabParamList } from '@/lib/navigation';
 import { colors, radii, spacing } from '@/lib/theme';
 import { HomeScreen } from './guest/HomeScreen';
 import { MyMeetingsScreen } from './host/MyMeetingsScreen';
+import { RecordingsScreen } from './host/RecordingsScreen';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -73,6 +74,11 @@ export function TabNavigator(): ReactElement {
             name="MyMeetings"
             component={MyMeetingsScreen}
             options={buildTabOptions('meetings.tab', 'calendar')}
+          />
+          <Tabs.Screen
+            name="Recordings"
+            component={RecordingsScreen}
+            options={buildTabOptions('recordings.title', 'film')}
           />
         </Tabs.Group>
       )}

@@ -1,10 +1,11 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { HostedMeeting, Invitation } from '@xinglin/protocol';
+import type { HostedMeeting, Invitation, Recording } from '@xinglin/protocol';
 
 export type TabParamList = {
   Home: undefined;
   MyMeetings: undefined;
+  Recordings: undefined;
 };
 
 export type StackParamList = {
@@ -13,6 +14,7 @@ export type StackParamList = {
   Settings: undefined;
   SignIn: { isExpired?: boolean } | undefined;
   MeetingEditor: { meeting?: HostedMeeting } | undefined;
+  RecordingPlayer: { recording: Recording };
   Meeting: undefined;
 };
 

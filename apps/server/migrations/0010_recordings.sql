@@ -19,7 +19,6 @@ CREATE TABLE recordings (
   CHECK ((lease_id IS NULL) = (lease_expires_at IS NULL))
 );
 CREATE INDEX ON recordings (meeting_id, started_at);
-CREATE INDEX recordings_unfinished ON recordings (id) WHERE status NOT IN ('ready', 'failed');
 CREATE UNIQUE INDEX recordings_one_active ON recordings (meeting_id) WHERE stopped_at IS NULL;
 
 -- What the tracks do not hold: who was in the main room, and what was shared there.

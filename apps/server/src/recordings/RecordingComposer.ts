@@ -1,6 +1,6 @@
 import type { Stroke, Viewport } from '@xinglin/protocol';
 
-export interface SharedPage {
+export interface RecordedPage {
   kind: 'page';
   fileId: string;
   /** The index within the file. */
@@ -10,7 +10,7 @@ export interface SharedPage {
   strokeIds: string[];
 }
 
-export type SharedContent = SharedPage | { kind: 'screen'; presenterId: string };
+export type SharedContent = RecordedPage | { kind: 'screen'; presenterId: string };
 
 export type RecordingEventPayload =
   | { kind: 'presence'; participantId: string; displayName: string; isPresent: boolean }
@@ -25,7 +25,8 @@ export interface CompositionRequest {
   stoppedAt: Date;
   events: RecordingEvent[];
   trackDirectory: string;
-  getPageImagePath: (page: SharedPage) => string;
+  /** Returns `undefined` for a page that could not be rendered, which the room did not see either. */
+  findPageImagePath: (page: RecordedPage) => string | undefined;
   /** An empty directory for intermediate and output files. The caller deletes it. */
   workDirectory: string;
   signal: AbortSignal;

@@ -44,7 +44,7 @@ export async function stopRecording(
 ): Promise<void> {
   const status = failureReason ? 'failed' : 'processing';
   await changeRecording(context, recording, { status, stoppedAt, failureReason });
-  await enqueueRecordingJob(context.transaction, 'close_recording_tracks', recording);
+  await enqueueRecordingJob(context.transaction, 'close_recording_tracks', recording, { maxAttempts: 3 });
   await enqueueRecordingJob(context.transaction, 'monitor_recording', recording);
 }
 

@@ -1,6 +1,22 @@
 import type { Services } from '../feature';
+import { findMediaSession } from '../media/queries';
+import { listParticipants } from '../participants/queries';
 import type { RecordingJobPayload } from './jobs';
 import { deleteDirectory, getRecordingPaths } from './storage';
+
+/** Media outlives the socket, and without a socket no process applies the stop to the participant's session. */
+export async function closeDisconnectedTracks(
+  { database, mediaServer }: Services,
+  { meetingId }: RecordingJobPayload,
+): Promise<void> {
+  const admitted = await listParticipants(database, meetingId, ['admitted']);
+  for (const { id } of admitted.filter(({ connectionId }) => connectionId === null)) {
+    const session = await findMediaSession(database, id);
+    if (session) {
+      await mediaServer.stopRecording(session);
+    }
+  }
+}
 
 export async function deleteRecordingSources(
   { config }: Services,

@@ -2,23 +2,27 @@ import { isModerator } from '@xinglin/protocol';
 import type { Feature, Services } from '../feature';
 import { defineJob } from '../jobs/job';
 import { startAutoRecording, stopActiveRecording } from './capture';
-import { deleteRecordingFiles, deleteRecordingSources } from './cleanup';
-import { logPresenceChange } from './eventLog';
+import { closeDisconnectedTracks, deleteRecordingFiles, deleteRecordingSources } from './cleanup';
+import { logPresenceChange, logShareChange } from './eventLog';
 import { recordingCommands } from './events';
-import { monitorRecording, restartMonitors } from './monitor';
+import { monitorRecording } from './monitor';
 import { processRecording } from './processing';
+import { createRecordingRouter } from './routes';
 import { readRecordingState } from './state';
 
 export function createRecordingsFeature(services: Services): Feature {
   return {
+    router: createRecordingRouter(services),
     commands: recordingCommands,
     readPublicState: async (context) => ({ recording: (await readRecordingState(context)).recording }),
     readState: async (context, viewer) => (isModerator(viewer) ? readRecordingState(context) : {}),
     onRoomEntered: startAutoRecording,
     onParticipantChanged: logPresenceChange,
+    onShareChanged: logShareChange,
     onMeetingEnded: stopActiveRecording,
     jobs: {
       ...defineJob('monitor_recording', (payload) => monitorRecording(services, payload)),
+      ...defineJob('close_recording_tracks', (payload) => closeDisconnectedTracks(services, payload)),
       ...defineJob('delete_recording_sources', (payload) => deleteRecordingSources(services, payload)),
       ...defineJob('delete_recording_files', (payload) => deleteRecordingFiles(services, payload)),
     },
@@ -28,6 +32,5 @@ export function createRecordingsFeature(services: Services): Feature {
         processRecording(services, payload, abortSignal),
       ),
     },
-    runMaintenance: () => restartMonitors(services),
   };
 }

@@ -6,13 +6,7 @@ import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
 import { stopRecording } from './capture';
 import { enqueueRecordingJob, type RecordingJobPayload } from './jobs';
 import { NO_LEASE } from './lease';
-import {
-  findLastConnection,
-  findRecording,
-  listUnfinishedRecordings,
-  updateRecording,
-  type RecordingRecord,
-} from './queries';
+import { findLastConnection, findRecording, updateRecording, type RecordingRecord } from './queries';
 import { changeRecording } from './state';
 import { getRecordingPaths, prepareTrackDirectory } from './storage';
 
@@ -48,7 +42,7 @@ async function checkCapture(
   }
 }
 
-/** graphile-worker keeps a killed worker's job locked for hours, so the lease decides whether a job is running. */
+/** An expired lease means that the job was killed. A recording that keeps killing its process fails. */
 async function checkProcessing(context: MeetingContext, recording: RecordingRecord): Promise<void> {
   const { transaction, now } = context;
   if (hasPassed(recording.leaseExpiresAt, now)) {
@@ -90,11 +84,4 @@ export function monitorRecording(
       }
     })
     .catch(ignoreDeletedMeeting);
-}
-
-/** A process that is killed during `monitorRecording` does not schedule the next run. */
-export async function restartMonitors({ database }: Services): Promise<void> {
-  for (const recording of await listUnfinishedRecordings(database)) {
-    await enqueueRecordingJob(database, 'monitor_recording', recording);
-  }
 }

@@ -1,13 +1,18 @@
 import { mkdir, open, rename } from 'node:fs/promises';
 import path from 'node:path';
-import { getPageImagePath } from '../dataPaths';
 import type { Services } from '../feature';
 import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
 import { enqueueRecordingJob, type RecordingJobPayload } from './jobs';
 import { leaseRecording, ProcessingLease } from './lease';
 import { deleteRecordingEvents, listRecordingEvents, updateRecording } from './queries';
 import { changeRecording } from './state';
-import { deleteDirectory, getRecordingPaths, isStorageFull, type RecordingPaths } from './storage';
+import {
+  deleteDirectory,
+  findPageImagePath,
+  getRecordingPaths,
+  isStorageFull,
+  type RecordingPaths,
+} from './storage';
 
 /** Returns the file's size. The tracks are deleted next, so the video must survive a power failure. */
 async function flushFile(filePath: string): Promise<number> {
@@ -32,8 +37,7 @@ async function composeAndPublish(
     stoppedAt: recording.stoppedAt,
     events: await listRecordingEvents(database, recording.id),
     trackDirectory: paths.trackDirectory,
-    getPageImagePath: (page) =>
-      getPageImagePath(config.dataDirectory, { ...page, meetingId: recording.meetingId }, 'detail'),
+    findPageImagePath: (page) => findPageImagePath(config, { ...page, meetingId: recording.meetingId }),
     workDirectory: paths.workDirectory,
     signal,
     onProgress(progress) {

@@ -116,10 +116,6 @@ export function findLatestRecording(
   );
 }
 
-export function listUnfinishedRecordings(database: Queryable): Promise<RecordingRecord[]> {
-  return queryRows(database, `${SELECT_RECORDINGS} WHERE status NOT IN ('ready', 'failed')`);
-}
-
 export function listMeetingRecordings(database: Queryable, meetingIds: string[]): Promise<RecordingRecord[]> {
   return queryRows(database, `${SELECT_RECORDINGS} WHERE meeting_id = ANY($1) ORDER BY started_at`, [
     meetingIds,
@@ -181,6 +177,17 @@ export async function listRecordingEvents(
   return rows.map(({ offsetMs, payload }) => ({ ...payload, offsetMs }));
 }
 
+/** The strokes that the recording's latest `share` event shows. */
+export async function listLoggedStrokeIds(database: Queryable, recordingId: string): Promise<string[]> {
+  const event = await queryOptionalRow<{ strokeIds: string[] | null }>(
+    database,
+    `SELECT payload -> 'content' -> 'strokeIds' AS "strokeIds" FROM recording_events
+     WHERE recording_id = $1 AND payload ->> 'kind' = 'share' ORDER BY sequence DESC LIMIT 1`,
+    [recordingId],
+  );
+  return event?.strokeIds ?? [];
+}
+
 export async function deleteRecordingEvents(transaction: Transaction, recordingId: string): Promise<void> {
   await transaction.query('DELETE FROM recording_events WHERE recording_id = $1', [recordingId]);
 }
@@ -196,4 +203,16 @@ export function findLastConnection(
      WHERE meeting_id = $1 AND first_admitted_at IS NOT NULL HAVING every(connection_id IS NULL)`,
     [meetingId],
   );
+}
+
+export async function findSessionTokenHash(
+  database: Queryable,
+  sessionId: string,
+): Promise<string | undefined> {
+  const session = await queryOptionalRow<{ tokenHash: string }>(
+    database,
+    'SELECT token_hash AS "tokenHash" FROM sessions WHERE id = $1',
+    [sessionId],
+  );
+  return session?.tokenHash;
 }

@@ -1,8 +1,13 @@
+import { existsSync } from 'node:fs';
 import { access, constants, mkdir, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import type { RecordingFailureReason } from '@xinglin/protocol';
 import type { Config } from '../config';
-import { getRecordingDirectory, getTrackDirectory } from '../dataPaths';
+import { getPageImagePath, getRecordingDirectory, getTrackDirectory } from '../dataPaths';
+import type { FilePageReference } from '../files/queries';
+
+export const VIDEO_FILE_NAME = 'video.mp4';
+export const THUMBNAIL_FILE_NAME = 'thumbnail.jpg';
 
 // Janus does not report a failed write, so recording has to stop before the disk is full.
 const MIN_FREE_BYTE_COUNT = 256 * 1024 * 1024;
@@ -26,9 +31,15 @@ export function getRecordingPaths(
     directory,
     trackDirectory: getTrackDirectory(dataDirectory, meetingId, recordingId),
     attemptsDirectory: path.join(directory, 'attempts'),
-    videoPath: path.join(directory, 'video.mp4'),
-    thumbnailPath: path.join(directory, 'thumbnail.jpg'),
+    videoPath: path.join(directory, VIDEO_FILE_NAME),
+    thumbnailPath: path.join(directory, THUMBNAIL_FILE_NAME),
   };
+}
+
+export function findPageImagePath({ dataDirectory }: Config, page: FilePageReference): string | undefined {
+  return (['detail', 'preview'] as const)
+    .map((variant) => getPageImagePath(dataDirectory, page, variant))
+    .find(existsSync);
 }
 
 export async function isStorageFull(directory: string): Promise<boolean> {

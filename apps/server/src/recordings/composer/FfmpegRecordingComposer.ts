@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { loadImage } from '@napi-rs/canvas';
 import pLimit from 'p-limit';
 import type { Composition, CompositionRequest, RecordingComposer } from '../RecordingComposer';
@@ -10,6 +11,8 @@ import { planTimeline, splitInterval, type Scene } from './timeline';
 import { convertTrack, listTracks, readClips } from './tracks';
 import { encodeScene } from './video';
 
+// Janus buffers the end of each track until the stop has reached it.
+const TRACK_CLOSE_DELAY_MS = 2000;
 const PROCESS_COUNT = 2;
 // Each ffmpeg run covers at most this long, which keeps memory and the cost per minute constant.
 const MAX_PART_DURATION_MS = 30_000;
@@ -65,7 +68,8 @@ async function encodeVideoParts(
   return mapConcurrently(parts, async (part) => {
     request.signal.throwIfAborted();
     const fileName = `video-${part.startMs}.mp4`;
-    const pageImage = part.page && (await loadImage(await readFile(request.getPageImagePath(part.page))));
+    const imagePath = part.page && request.findPageImagePath(part.page);
+    const pageImage = imagePath ? await loadImage(await readFile(imagePath)) : undefined;
     await encodeScene(request, part, pageImage, fileName);
     encodedMs += part.endMs - part.startMs;
     request.onProgress(PROGRESS.planned + ((PROGRESS.encoded - PROGRESS.planned) * encodedMs) / durationMs);
@@ -76,7 +80,8 @@ async function encodeVideoParts(
 /** Composes the tracks that Janus wrote. Needs `janus-pp-rec` and `ffmpeg` on `PATH`. */
 export class FfmpegRecordingComposer implements RecordingComposer {
   async composeRecording(request: CompositionRequest): Promise<Composition> {
-    const { trackDirectory, startedAt, stoppedAt, events } = request;
+    const { trackDirectory, startedAt, stoppedAt, events, signal } = request;
+    await sleep(Math.max(0, stoppedAt.getTime() + TRACK_CLOSE_DELAY_MS - Date.now()), undefined, { signal });
     const clips = await readClips(trackDirectory, await listTracks(trackDirectory), startedAt);
     const audioClips = clips.filter(({ track }) => track.source === 'microphone');
     const speakerTurns = await analyzeAudio(request, audioClips);

@@ -11,7 +11,9 @@ import { drawLabel } from './drawLabel';
 import { SHARE_AREA } from './frameLayout';
 import type { ScenePage } from './roomStates';
 
-const STROKE_WIDTH = 5;
+const STROKE_WIDTH = 6;
+// Keeps a dark stroke visible on a dark scan.
+const HALO_STYLE = { strokeStyle: 'white', lineWidth: STROKE_WIDTH + 3 };
 const AUTHOR_LABEL_STYLE = { fontSize: 16, maxWidth: 280 };
 const AUTHOR_LABEL_OFFSET = 8;
 
@@ -30,11 +32,11 @@ function drawStroke(context: SKRSContext2D, { points, color }: Stroke, transform
   context.beginPath();
   // Repeating the first point turns a single point into a dot.
   [...points.slice(0, 1), ...points].forEach((point) => context.lineTo(...toViewPoint(transform, point)));
-  context.strokeStyle = color;
-  context.lineWidth = STROKE_WIDTH;
   context.lineCap = 'round';
   context.lineJoin = 'round';
-  context.stroke();
+  for (const style of [HALO_STYLE, { strokeStyle: color, lineWidth: STROKE_WIDTH }]) {
+    Object.assign(context, style).stroke();
+  }
 }
 
 function drawAuthorLabel(

@@ -25,7 +25,7 @@ export async function joinParts(
     ['-c:v', 'copy', '-af', 'alimiter=level=false', '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '128k'],
     // The index goes first, so that playback starts before the download ends.
     ['-movflags', '+faststart'],
-    // Without `-xerror`, ffmpeg exits with 0 when the disk fills while it writes the index.
+    // Without `-xerror`, ffmpeg 5 exits with 0 when it cannot write the index.
     ['-xerror', fileName],
   ]);
   return path.join(workspace.workDirectory, fileName);

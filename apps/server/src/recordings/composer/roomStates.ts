@@ -1,5 +1,5 @@
 import type { Stroke } from '@xinglin/protocol';
-import type { RecordingEvent, SharedPage } from '../RecordingComposer';
+import type { RecordingEvent, RecordedPage } from '../RecordingComposer';
 
 // A page that is flicked past, or a step of a zoom, is not drawn.
 const SETTLE_DURATION_MS = 300;
@@ -16,7 +16,7 @@ export interface PresenceState {
   absent: Person[];
 }
 
-export interface ScenePage extends SharedPage {
+export interface ScenePage extends RecordedPage {
   strokes: Stroke[];
 }
 

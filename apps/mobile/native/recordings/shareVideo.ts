@@ -1,0 +1,38 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import type { VideoShareRequest } from '@/lib/recordings/adapters';
+
+const DOWNLOADS_DIRECTORY_NAME = 'recordings';
+// Android's share sheet can report completion before the receiving app has opened the file.
+const ANDROID_DELETION_DELAY_MS = 2 * 60_000;
+
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
+export function deleteDownloads(): void {
+  deleteDirectory(new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME));
+}
+
+export async function shareVideo({ url, fileName, signal, onProgress }: VideoShareRequest): Promise<void> {
+  const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, String(Date.now()));
+  directory.create({ intermediates: true });
+  try {
+    const file = await File.downloadFileAsync(url, new File(directory, fileName), {
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+    await shareAsync(file.uri, { mimeType: 'video/mp4', UTI: 'public.mpeg-4' });
+  } catch (error) {
+    deleteDirectory(directory);
+    throw error;
+  }
+  if (Platform.OS === 'android') {
+    setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
+  } else {
+    deleteDirectory(directory);
+  }
+}

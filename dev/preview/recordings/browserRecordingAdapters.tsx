@@ -1,3 +1,0 @@
-import type { RecordingAdapters } from '@/lib/recordings/adapters';
-
-export const browserRecordingAdapters: RecordingAdapters = {};
