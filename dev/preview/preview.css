@@ -24,6 +24,7 @@ body.fake-media::after {
 /* A phone's multiline field grows with its text. */
 textarea {
   field-sizing: content;
+  outline: none;
 }
 
 /* The proportions of a phone's switch. */

@@ -11,6 +11,8 @@ export class FakeSocketServer {
   /** The snapshot that a connecting client receives. `replayEvent` keeps it current. */
   state: MeetingState = buildMeetingState();
   stateAfterJoin: MeetingState | undefined;
+  /** While this is `false`, a client that has lost its socket stays in Reconnecting. */
+  acceptsSockets = true;
   /** The commands and the HTTP requests received, in order. */
   readonly commands: { name: string; payload: unknown }[] = [];
   readonly httpRequests: { route: string; body: unknown }[] = [];
@@ -26,6 +28,9 @@ export class FakeSocketServer {
   }
 
   async start() {
+    this.io.use((_socket, next) =>
+      next(this.acceptsSockets ? undefined : new Error('acceptsSockets is false')),
+    );
     this.io.on('connection', (socket) => {
       socket.emit('meeting.snapshot', this.state);
       socket.onAny((name, payload, acknowledge) => acknowledge(this.answerMessage(name, payload)));

@@ -57,7 +57,11 @@ export function SidePanelHost(): ReactElement | null {
   const panel = useOpenPanel('side');
   return (
     panel && (
-      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.sidePanel}>
+      <KeyboardAvoidingView
+        automaticOffset
+        behavior="padding"
+        style={[styles.sidePanel, panel.height === 'content' && styles.floatingPanel]}
+      >
         <Panel {...panel} />
       </KeyboardAvoidingView>
     )
@@ -98,4 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
     backgroundColor: colors.page,
   },
+  // A panel that is open for a moment covers a corner of the stage instead of rearranging it.
+  floatingPanel: { position: 'absolute', right: 0, bottom: 0, maxHeight: '97%' },
 });

@@ -69,7 +69,7 @@ export function Composer({ onChangeRecipient }: { onChangeRecipient: () => void 
         />
       </Row>
       {error !== null && (
-        <AppText variant="captionStrong" color="dangerText" role="alert">
+        <AppText variant="captionStrong" color="dangerText" role="alert" aria-live="polite">
           {error}
         </AppText>
       )}

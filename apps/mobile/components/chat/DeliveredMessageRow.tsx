@@ -8,7 +8,7 @@ import { showDeliveredMessageMenu } from '@/lib/chat/messageMenus';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
 import { formatTime } from '@/lib/time';
-import { MessageBubble, MessageNote } from './MessageBubble';
+import { MessageBubble, PrivateNote } from './MessageBubble';
 
 export const DeliveredMessageRow = memo(function DeliveredMessageRow({
   message,
@@ -28,13 +28,7 @@ export const DeliveredMessageRow = memo(function DeliveredMessageRow({
       header={
         <Row justify={isOwn ? 'flex-end' : 'flex-start'} style={styles.header}>
           <AppText variant="caption">{`${isOwn ? t('chat.you') : senderName} · ${formatTime(sentAt)}`}</AppText>
-          {recipientName !== null && (
-            <MessageNote
-              icon="lock"
-              color="noticeText"
-              text={isOwn ? t('chat.onlyTo', { name: recipientName }) : t('chat.onlyToYou')}
-            />
-          )}
+          {recipientName !== null && <PrivateNote recipientName={isOwn ? recipientName : null} />}
         </Row>
       }
       onShowMenu={() => showDeliveredMessageMenu(store, meeting.getState(), message)}

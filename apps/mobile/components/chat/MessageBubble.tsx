@@ -49,24 +49,29 @@ export function MessageBubble({
   );
 }
 
-/** A line above or below a bubble. */
-export function MessageNote({
-  icon,
-  color,
-  text,
-}: {
+interface MessageNoteProps {
   icon: IconName;
   color: ColorName;
   text: string;
-}): ReactElement {
+  numberOfLines?: number;
+}
+
+/** A line above or below a bubble. */
+export function MessageNote({ icon, color, text, numberOfLines }: MessageNoteProps): ReactElement {
   return (
     <Row gap="tiny" style={styles.note}>
       <Icon name={icon} size={13} color={color} />
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} numberOfLines={numberOfLines}>
         {text}
       </AppText>
     </Row>
   );
+}
+
+/** A `recipientName` of `null` means that the viewer is the recipient. */
+export function PrivateNote({ recipientName }: { recipientName: string | null }): ReactElement {
+  const text = recipientName === null ? t('chat.onlyToYou') : t('chat.onlyTo', { name: recipientName });
+  return <MessageNote icon="lock" color="noticeText" text={text} numberOfLines={1} />;
 }
 
 const styles = StyleSheet.create({

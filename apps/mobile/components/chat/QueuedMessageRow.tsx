@@ -6,7 +6,7 @@ import { showQueuedMessageMenu } from '@/lib/chat/messageMenus';
 import { getErrorMessage } from '@/lib/errorMessages';
 import { t } from '@/lib/i18n';
 import type { QueuedMessage } from '@/store/chatSlice';
-import { MessageBubble, MessageNote } from './MessageBubble';
+import { MessageBubble, MessageNote, PrivateNote } from './MessageBubble';
 
 function DeliveryStatus({ failureCode }: { failureCode: ErrorCode | null }): ReactElement {
   const isConnected = useAppSelector(({ connection }) => connection.status === 'connected');
@@ -29,15 +29,7 @@ export function QueuedMessageRow({ message }: { message: QueuedMessage }): React
       isOwn
       text={text}
       appearance={failureCode ? 'failed' : 'unsent'}
-      header={
-        recipient && (
-          <MessageNote
-            icon="lock"
-            color="noticeText"
-            text={t('chat.onlyTo', { name: recipient.displayName })}
-          />
-        )
-      }
+      header={recipient && <PrivateNote recipientName={recipient.displayName} />}
       footer={<DeliveryStatus failureCode={failureCode} />}
       onShowMenu={() => showQueuedMessageMenu(store, message)}
     />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, type SectionListData } from 'react-native';
 import { PanelFooter, panelStyles } from '@/components/call/PanelBody';
-import { AppText, Button, Divider } from '@/components/ui';
+import { AppText, Button, Divider, Row } from '@/components/ui';
 import { useInvite } from '@/hooks/useInvite';
 import { useIsModerator, useMeetingState } from '@/hooks/useMeetingState';
 import { t } from '@/lib/i18n';
@@ -39,11 +39,28 @@ function buildSections(waitingIds: string[], admittedIds: string[]): RosterSecti
   return sections.filter(({ data }) => data.length > 0);
 }
 
-export function ParticipantsPanel(): ReactElement {
-  const [query, setQuery] = useState('');
-  const { waitingIds, admittedIds } = useMeetingState((state) => selectRosterSections(state, query));
+function ActionButtons(): ReactElement {
   const isModerator = useIsModerator();
   const sendInvitation = useInvite();
+  return (
+    <>
+      <Button
+        variant="tonal"
+        icon="user-plus"
+        label={t('invitation.invite')}
+        style={panelStyles.footerButton}
+        onPress={sendInvitation}
+      />
+      {isModerator && <MuteAllButton style={panelStyles.footerButton} />}
+    </>
+  );
+}
+
+/** On a phone held sideways the buttons scroll with the list, which a fixed footer would leave one row high. */
+export function ParticipantsPanel(): ReactElement {
+  const { isShort } = useFormFactor();
+  const [query, setQuery] = useState('');
+  const { waitingIds, admittedIds } = useMeetingState((state) => selectRosterSections(state, query));
   return (
     <>
       <SectionList
@@ -58,17 +75,19 @@ export function ParticipantsPanel(): ReactElement {
         contentContainerStyle={panelStyles.content}
         ListHeaderComponent={<NameSearch query={query} onChange={setQuery} />}
         ListEmptyComponent={NoMatches}
+        ListFooterComponent={
+          isShort ? (
+            <Row gap="medium">
+              <ActionButtons />
+            </Row>
+          ) : undefined
+        }
       />
-      <PanelFooter>
-        <Button
-          variant="tonal"
-          icon="user-plus"
-          label={t('invitation.invite')}
-          style={panelStyles.footerButton}
-          onPress={sendInvitation}
-        />
-        {isModerator && <MuteAllButton style={panelStyles.footerButton} />}
-      </PanelFooter>
+      {!isShort && (
+        <PanelFooter>
+          <ActionButtons />
+        </PanelFooter>
+      )}
     </>
   );
 }

@@ -46,14 +46,12 @@ export const WaitingRow = memo(function WaitingRow({
   const waitedTime = waitedMinutes < 1 ? t('common.justNow') : t('common.minutes', { count: waitedMinutes });
   return (
     <Row gap="small" role="group" aria-label={name} style={[styles.cell, styles.row]}>
-      <Avatar name={name} size={40} />
+      <Avatar name={name} size={36} />
       <Column isFlexible>
         <AppText variant="row" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="caption">
-          {participant.connected ? waitedTime : `${waitedTime} · ${t('participants.offline')}`}
-        </AppText>
+        <AppText variant="caption">{participant.connected ? waitedTime : t('participants.offline')}</AppText>
       </Column>
       <Button
         size="small"
@@ -86,7 +84,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.input,
     borderTopRightRadius: radii.input,
   },
-  row: { paddingBottom: spacing.tiny },
+  row: { paddingVertical: spacing.tiny },
   footer: {
     height: radii.input,
     borderBottomWidth: 1,
