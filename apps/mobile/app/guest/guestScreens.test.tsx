@@ -1,8 +1,9 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { App } from '@/app/App';
 import { fillField, pressButton, setUpApp } from '../../../../test/app/setUpApp';
+import { buildMeetingState, buildParticipant } from '../../../../test/support/builders';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -106,6 +107,23 @@ describe('Pre-join', () => {
   });
 });
 
+describe('Waiting', () => {
+  it('lets the user mute before being admitted', async () => {
+    await app.joinMeeting(
+      buildMeetingState({ participants: [buildParticipant({ id: 'a', state: 'waiting' })] }),
+    );
+
+    fireEvent(screen.getByLabelText('Enter with microphone on'), 'valueChange', false);
+
+    await waitFor(() =>
+      expect(app.server.commands).toContainEqual({
+        name: 'participant.setDevices',
+        payload: { audioMuted: true },
+      }),
+    );
+  });
+});
+
 describe('a screen reader', () => {
   it('announces a field error', async () => {
     await app.launch();
@@ -154,6 +172,10 @@ describe('Settings', () => {
     await app.restart();
     await pressButton('Settings');
 
-    expect(await screen.findByLabelText('Original audio')).toBeChecked();
+    // `toBeChecked` does not recognize Android's switch.
+    expect(await screen.findByLabelText('Original audio')).toHaveProp(
+      Platform.select({ ios: 'value', android: 'on' }),
+      true,
+    );
   });
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { navigationRef, returnToTab } from '@/lib/navigation';
-import { fillField, pressButton, setUpApp } from '../../../../test/app/setUpApp';
+import { fillField, pressButton, setUpApp, setWindowSize } from '../../../../test/app/setUpApp';
 import { buildMeeting } from '../../../../test/support/builders';
 
 const app = setUpApp();
@@ -14,6 +15,31 @@ async function openMeetingMenu(fields) {
 function listCreationIds() {
   return app.server.httpRequests.filter(({ route }) => route === 'POST /meetings').map(({ body }) => body.id);
 }
+
+describe('Up next', () => {
+  it.each([
+    { device: 'phone', width: 390, height: 844, expectedCount: 3 },
+    { device: 'tablet', width: 820, height: 1180, expectedCount: 6 },
+  ])('lists $expectedCount meetings on a $device', async ({ width, height, expectedCount }) => {
+    const items = Array.from({ length: 8 }, (_, index) => buildMeeting({ id: `meeting-${index}` }));
+    app.server.setResponse('GET /meetings', { items, nextCursor: null });
+    setWindowSize(width, height);
+
+    await app.launchSignedIn();
+
+    expect(await screen.findAllByText('Stroke consultation')).toHaveLength(expectedCount);
+  });
+
+  it('loads again on pull-to-refresh', async () => {
+    await app.launchSignedIn();
+    await screen.findByText('Nothing scheduled');
+    app.server.setResponse('GET /meetings', { items: [buildMeeting()], nextCursor: null });
+
+    screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+
+    expect(await screen.findByText('Stroke consultation')).toBeOnTheScreen();
+  });
+});
 
 describe('Meet now', () => {
   beforeEach(async () => {

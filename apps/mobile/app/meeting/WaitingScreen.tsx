@@ -15,15 +15,18 @@ import {
   FormBody,
   IconDisc,
   Page,
+  SwitchRow,
 } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useDeviceToggle } from '@/hooks/useDeviceToggle';
 import { useFormFactor } from '@/hooks/useFormFactor';
 import { useLeavePrompt } from '@/hooks/useLeavePrompt';
 import { useMeetingState } from '@/hooks/useMeetingState';
 import { usePulseStyle } from '@/hooks/usePulseStyle';
 import { t } from '@/lib/i18n';
-import { colors, radii, spacing } from '@/lib/theme';
+import type { DeviceKind } from '@/lib/media/adapters';
+import { colors, radii } from '@/lib/theme';
 import { formatDayAndTime } from '@/lib/time';
 
 function WaitingIllustration(): ReactElement {
@@ -36,6 +39,12 @@ function WaitingIllustration(): ReactElement {
   );
 }
 
+/** Admission comes without warning, so the user sees and sets here what will be on. */
+function DeviceSwitch({ device }: { device: DeviceKind }): ReactElement {
+  const { icon, isEnabled, onPress } = useDeviceToggle(device);
+  return <SwitchRow icon={icon} title={t(`join.${device}OnEntry`)} value={isEnabled} onChange={onPress} />;
+}
+
 export function WaitingScreen(): ReactElement {
   const activeMeeting = useActiveMeeting();
   const meeting = useMeetingState((state) => state.meeting);
@@ -45,6 +54,7 @@ export function WaitingScreen(): ReactElement {
   return (
     <Page>
       <FormBody
+        hasStickyFooter
         footer={
           <Button variant="dangerOutline" label={t('call.leave')} onPress={() => activeMeeting.leave()} />
         }
@@ -62,6 +72,11 @@ export function WaitingScreen(): ReactElement {
           {!meeting.moderatorPresent && <Badge tone="warning" label={t('join.hostAbsent')} />}
         </Column>
         <Card hasRows>
+          <DeviceSwitch device="microphone" />
+          <Divider />
+          <DeviceSwitch device="camera" />
+        </Card>
+        <Card hasRows>
           <DetailRow label={t('join.number')} value={formatMeetingNumber(meeting.number)} />
           <Divider />
           <DetailRow label={t('join.startTime')} value={formatDayAndTime(meeting.startAt)} />
@@ -77,7 +92,6 @@ const styles = StyleSheet.create({
   illustration: {
     width: 180,
     height: 180,
-    marginTop: spacing.section,
     alignItems: 'center',
     justifyContent: 'center',
   },

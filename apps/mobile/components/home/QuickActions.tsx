@@ -14,6 +14,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useMeetNow } from '@/hooks/queries/meetings';
+import { useFormFactor } from '@/hooks/useFormFactor';
 import { t } from '@/lib/i18n';
 import { navigationRef, returnToTab } from '@/lib/navigation';
 import { sizes, spacing } from '@/lib/theme';
@@ -26,8 +27,14 @@ interface QuickActionProps {
 }
 
 function QuickAction({ icon, label, onPress, isLoading }: QuickActionProps): ReactElement {
+  const { hasLargeText } = useFormFactor();
   return (
-    <Touchable label={label} disabled={isLoading} onPress={onPress} style={styles.action}>
+    <Touchable
+      label={label}
+      disabled={isLoading}
+      onPress={onPress}
+      style={hasLargeText ? styles.largeTextAction : styles.action}
+    >
       <Card gap="small" align="center" style={styles.card}>
         <Column justify="center" style={styles.icon}>
           {isLoading ? <Spinner /> : <IconDisc name={icon} />}
@@ -46,7 +53,7 @@ export function QuickActions({ user }: { user: User }): ReactElement {
     meetNow.mutate({ id: randomUUID(), title: t('home.meetNowTitle', { name: user.displayName }) });
   return (
     <Column gap="medium">
-      <Row gap="medium" align="stretch">
+      <Row gap="medium" align="stretch" style={styles.actions}>
         <QuickAction
           icon="video"
           label={t('home.meetNow')}
@@ -68,7 +75,9 @@ export function QuickActions({ user }: { user: User }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  actions: { flexWrap: 'wrap' },
   action: { flex: 1 },
+  largeTextAction: { flexGrow: 1, flexBasis: 150 },
   card: { flexGrow: 1, paddingHorizontal: spacing.tiny, paddingVertical: 14 },
   icon: { height: sizes.touchTarget },
 });

@@ -5,9 +5,10 @@ import { useFormFactor } from '@/hooks/useFormFactor';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { groupByKey, splitIntoChunks } from '@/lib/collections';
 import { sizes, spacing } from '@/lib/theme';
+import { GridRow } from './GridRow';
 import { QueryStatus } from './QueryStatus';
 import { Spinner } from './Spinner';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 
 interface GroupedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -61,14 +62,7 @@ export function GroupedList<Item extends { id: string }>({
         <Column style={styles.heading}>{renderGroupHeading(section.firstItem)}</Column>
       )}
       renderItem={({ item: row }) => (
-        <Row gap="medium" align="stretch" style={styles.row}>
-          {row.map((item) => (
-            <Column key={item.id} isFlexible>
-              {renderItem(item)}
-            </Column>
-          ))}
-          {row.length < columnCount && <Column isFlexible />}
-        </Row>
+        <GridRow items={row} columnCount={columnCount} renderItem={renderItem} style={styles.row} />
       )}
     />
   );

@@ -7,6 +7,7 @@ export { Card, Divider } from './Card';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Field } from './Field';
 export { FormBody } from './FormBody';
+export { GridRow } from './GridRow';
 export { GroupedList } from './GroupedList';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { ActionRow, DetailRow, ListRow, SwitchRow } from './ListRow';

@@ -21,6 +21,8 @@ export const joinMessages = defineMessages({
   hostedBy: { en: 'Hosted by %{name}', zh: '主持人：%{name}' },
   enter: { en: 'Join meeting', zh: '进入会议' },
   waiting: { en: 'Waiting for the host to let you in', zh: '请稍候，主持人即将邀请您入会' },
+  microphoneOnEntry: { en: 'Enter with microphone on', zh: '入会时开启麦克风' },
+  cameraOnEntry: { en: 'Enter with camera on', zh: '入会时开启摄像头' },
   hostAbsent: { en: 'The host has not joined yet', zh: '主持人尚未入会' },
   startTime: { en: 'Start time', zh: '开始时间' },
   leaveFirst: { en: 'Leave this meeting before joining another.', zh: '请先离开当前会议，再加入其他会议。' },
