@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Column, Icon, Row, Touchable, type IconName } from '@/components/ui';
+import { t } from '@/lib/i18n';
 import { colors, radii, spacing, tones, type ColorName } from '@/lib/theme';
 
 const APPEARANCES = {

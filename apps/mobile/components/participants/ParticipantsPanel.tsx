@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, type SectionListData } from 'react-native';
 import { PanelFooter, panelStyles } from '@/components/call/PanelBody';
 import { AppText, Button, Divider, Row } from '@/components/ui';
+import { useFormFactor } from '@/hooks/useFormFactor';
 import { useInvite } from '@/hooks/useInvite';
 import { useIsModerator, useMeetingState } from '@/hooks/useMeetingState';
 import { t } from '@/lib/i18n';
