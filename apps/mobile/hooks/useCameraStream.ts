@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
+import { selectActiveSpeakerId } from '@/store/gallerySlice';
 import { useAppSelector, useStoreValue } from './useStore';
 
 /** A participant's camera, requested at the quality that `tileSize` needs. A `tileSize` of `null` requests none. */
@@ -8,7 +9,7 @@ export function useCameraStream(participantId: string, tileSize: number | null):
   const isSelf = participantId === grant.participantId;
   const localStream = useStoreValue(media.localStreams, ({ camera }) => (isSelf ? camera : null));
   const remoteStream = useStoreValue(media.remoteStreams, ({ cameras }) => cameras[participantId] ?? null);
-  const isSpeaker = useAppSelector(({ gallery }) => gallery.activeSpeakerId === participantId);
+  const isSpeaker = useAppSelector(({ gallery }) => selectActiveSpeakerId(gallery) === participantId);
   const size = useAppSelector(({ connection }) => (connection.isAudioOnly && !isSelf ? null : tileSize));
   // The last frame of a paused camera would pass for live video.
   const isPaused = useAppSelector(

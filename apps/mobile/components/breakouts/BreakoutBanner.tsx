@@ -63,7 +63,11 @@ function RoomBanner({ closesAt }: Pick<Breakout, 'closesAt'>): ReactElement {
   }
   if (currentRoom) {
     return (
-      <Banner tone="success" icon="columns" message={formatRoomName(currentRoom)}>
+      <Banner
+        tone="success"
+        icon="columns"
+        message={t('breakouts.inRoom', { room: formatRoomName(currentRoom) })}
+      >
         <JoinButton label={t('breakouts.returnToMain')} roomId={null} />
       </Banner>
     );

@@ -1,7 +1,9 @@
+import type { BreakoutStatus } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
 import { PanelFooter, panelStyles } from '@/components/call/PanelBody';
-import { Button, MessageCard } from '@/components/ui';
+import { Button, MessageCard, Row } from '@/components/ui';
 import { useCommand } from '@/hooks/useCommand';
+import { useFormFactor } from '@/hooks/useFormFactor';
 import { useMeetingState } from '@/hooks/useMeetingState';
 import { showDialog } from '@/lib/dialogs';
 import { t } from '@/lib/i18n';
@@ -55,22 +57,28 @@ function CloseButton({ isClosing }: { isClosing: boolean }): ReactElement {
   );
 }
 
+function NextStepButton({ status }: { status: BreakoutStatus | null }): ReactElement {
+  if (status === null) {
+    return <CreateButton />;
+  }
+  return status === 'draft' ? <OpenButton /> : <CloseButton isClosing={status === 'closing'} />;
+}
+
 export function BreakoutsPanel(): ReactElement {
   const status = useMeetingState(({ breakout }) => breakout?.status ?? null);
-  const hasOpened = status === 'open' || status === 'closing';
+  // On a phone held sideways, a footer would leave no height for the rooms.
+  const { isShort } = useFormFactor();
+  const button = <NextStepButton status={status} />;
   return (
     <>
       <RoomList status={status}>
-        {hasOpened ? <BroadcastForm /> : <DraftSettings />}
+        {isShort && <Row>{button}</Row>}
+        {status === 'open' || status === 'closing' ? <BroadcastForm /> : <DraftSettings />}
         {status === null && (
           <MessageCard icon="columns" title={t('breakouts.emptyTitle')} message={t('breakouts.emptyHint')} />
         )}
       </RoomList>
-      <PanelFooter>
-        {status === null && <CreateButton />}
-        {status === 'draft' && <OpenButton />}
-        {hasOpened && <CloseButton isClosing={status === 'closing'} />}
-      </PanelFooter>
+      {!isShort && <PanelFooter>{button}</PanelFooter>}
     </>
   );
 }

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   unassigned: { borderStyle: 'dashed', borderColor: colors.inputBorder },
   dropTarget: { borderColor: colors.primary, backgroundColor: colors.cardBorder },
   controlRow: { minHeight: sizes.touchTarget },
-  members: { flexWrap: 'wrap' },
+  members: { flexWrap: 'wrap', alignContent: 'center' },
 });

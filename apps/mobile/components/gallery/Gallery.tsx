@@ -1,81 +1,112 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 import { MeasuredView } from '@/components/ui';
 import { useFormFactor } from '@/hooks/useFormFactor';
-import { useMeetingState } from '@/hooks/useMeetingState';
+import { useDraftOrder, useSpeakerPromotion, useTileLayout } from '@/hooks/useTileLayout';
 import { splitIntoChunks } from '@/lib/collections';
-import { getPageSize, layOutTiles, TILE_GAP } from '@/lib/gallery/tileGeometry';
+import { getPageSize, TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { selectTileOrder } from '@/lib/gallery/tileOrder';
 import type { Size } from '@/lib/geometry';
+import { EditorBar } from './EditorBar';
+import { EditorOverlay } from './EditorOverlay';
 import { PageIndicator } from './PageIndicator';
-import { VideoTile } from './VideoTile';
+import { TileGrid } from './TileGrid';
 
-interface GalleryPageProps {
-  participantIds: string[];
-  size: Size;
-  isVisible: boolean;
-}
+// A finger that moves slightly during a long press must not start a swipe.
+const MIN_SWIPE_DISTANCE = 12;
+// In points per second.
+const MIN_FLICK_VELOCITY = 300;
 
-function GalleryPage({ participantIds, size, isVisible }: GalleryPageProps): ReactElement {
-  const frames = layOutTiles(participantIds.length, { ...size, width: size.width - 2 * TILE_GAP });
-  return (
-    <View style={styles.page} aria-hidden={!isVisible}>
-      {participantIds.map((participantId, index) => {
-        const frame = frames[index];
-        return (
-          frame && (
-            <View key={participantId} style={[styles.cell, frame]}>
-              <VideoTile
-                participantId={participantId}
-                width={frame.width}
-                height={frame.height}
-                isVisible={isVisible}
-              />
-            </View>
-          )
-        );
-      })}
-    </View>
-  );
+function getGridSize({ width, height }: Size): Size {
+  return { width: width - 2 * TILE_GAP, height };
 }
 
 export function Gallery(): ReactElement {
   const carouselRef = useRef<CarouselRef>(null);
-  const pages = splitIntoChunks(useMeetingState(selectTileOrder), getPageSize(useFormFactor().isTablet));
-  const [snappedIndex, setSnappedIndex] = useState(0);
-  const pageIndex = Math.min(snappedIndex, pages.length - 1);
+  const tileOrder = useTileLayout(selectTileOrder);
+  const draftOrder = useDraftOrder();
+  const pageSize = getPageSize(useFormFactor().isTablet);
+  const pages = splitIntoChunks(draftOrder ?? tileOrder, pageSize);
+  const [pageIndex, setPageIndex] = useState(0);
+  const range = { firstVisibleIndex: pageIndex * pageSize, pageSize };
+  useSpeakerPromotion(range);
+  // When its page disappears, the carousel moves to the last one without reporting it.
+  if (pageIndex > 0 && pageIndex >= pages.length) {
+    setPageIndex(pages.length - 1);
+  }
 
   function showPage(index: number): void {
-    setSnappedIndex(index);
-    carouselRef.current?.scrollTo({ index });
+    if (pages[index]) {
+      setPageIndex(index);
+      carouselRef.current?.scrollTo({ index });
+    }
+  }
+
+  function configureSwipe(gesture: CarouselPanGesture): void {
+    gesture.activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE]).onEnd(({ velocityX, translationX }) => {
+      'worklet';
+      const direction = Math.sign(translationX);
+      if (velocityX * direction > MIN_FLICK_VELOCITY) {
+        scheduleOnRN(showPage, pageIndex - direction);
+      }
+    });
   }
 
   return (
     <>
+      {draftOrder && <EditorBar draftOrder={draftOrder} />}
       <MeasuredView style={styles.area}>
         {(size) => (
-          <Carousel
-            ref={carouselRef}
-            data={pages}
-            loop={false}
-            scrollEnabled={pages.length > 1}
-            renderWindowSize={3}
-            style={size}
-            onSnapToItem={setSnappedIndex}
-            renderItem={({ item, index }) => (
-              <GalleryPage participantIds={item} size={size} isVisible={index === pageIndex} />
+          <>
+            <Carousel
+              ref={carouselRef}
+              data={pages}
+              defaultIndex={pageIndex}
+              loop={false}
+              overscrollEnabled={false}
+              // The default mode returns to the same page after a drag of any length that ends at rest.
+              snapMode="nearest"
+              snapMomentum={0}
+              renderWindowSize={3}
+              style={size}
+              onConfigurePanGesture={configureSwipe}
+              onSnapToItem={setPageIndex}
+              renderItem={({ item, index }) => (
+                <View style={styles.page} aria-hidden={index !== pageIndex}>
+                  <View style={getGridSize(size)}>
+                    <TileGrid
+                      participantIds={item}
+                      size={getGridSize(size)}
+                      isVisible={index === pageIndex}
+                    />
+                  </View>
+                </View>
+              )}
+            />
+            {draftOrder && (
+              <EditorOverlay
+                draftOrder={draftOrder}
+                range={range}
+                size={getGridSize(size)}
+                onPageTurn={(direction) => showPage(pageIndex + direction)}
+              />
             )}
-          />
+          </>
         )}
       </MeasuredView>
-      <PageIndicator pageIndex={pageIndex} pageCount={pages.length} onPageChange={showPage} />
+      <PageIndicator
+        pageIndex={pageIndex}
+        pageCount={pages.length}
+        hasArrows={draftOrder !== null}
+        onPageChange={showPage}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
-  page: { flex: 1, marginHorizontal: TILE_GAP },
-  cell: { position: 'absolute' },
+  page: { flex: 1, paddingHorizontal: TILE_GAP },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Touchable } from '@/components/ui';
+import { AppText, IconButton, Row, Touchable } from '@/components/ui';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { t } from '@/lib/i18n';
 import { colors, radii, spacing } from '@/lib/theme';
@@ -10,15 +10,45 @@ const MAX_DOT_COUNT = 8;
 interface PageIndicatorProps {
   pageIndex: number;
   pageCount: number;
+  /** For edit-layout mode, where a swipe drags a tile. */
+  hasArrows: boolean;
   onPageChange: (pageIndex: number) => void;
 }
 
 /** Tapping it is the alternative to swiping. */
-export function PageIndicator({ pageIndex, pageCount, onPageChange }: PageIndicatorProps): ReactElement {
+export function PageIndicator({
+  pageIndex,
+  pageCount,
+  hasArrows,
+  onPageChange,
+}: PageIndicatorProps): ReactElement {
   if (pageCount < 2) {
     return <View style={styles.spacer} />;
   }
   const position = t('gallery.page', { page: pageIndex + 1, pageCount });
+  if (hasArrows) {
+    return (
+      <Row gap="medium" justify="center">
+        <IconButton
+          icon="chevron-left"
+          variant="callText"
+          label={t('gallery.previousPage')}
+          isDisabled={pageIndex === 0}
+          onPress={() => onPageChange(pageIndex - 1)}
+        />
+        <AppText variant="captionStrong" color="callText" isTabular>
+          {position}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          variant="callText"
+          label={t('gallery.nextPage')}
+          isDisabled={pageIndex === pageCount - 1}
+          onPress={() => onPageChange(pageIndex + 1)}
+        />
+      </Row>
+    );
+  }
   return (
     <Touchable
       label={`${t('gallery.nextPage')}, ${position}`}

@@ -7,19 +7,25 @@ import { t } from '@/lib/i18n';
 import { formatParticipantName } from '@/lib/participants/roster';
 import { colors, spacing } from '@/lib/theme';
 
-export function TileLabel({
-  participant,
-  isSpeaking,
-}: {
+interface TileLabelProps {
   participant: Participant;
   isSpeaking: boolean;
-}): ReactElement {
+  /** A screen reader's alternative to the long press on the tile. */
+  onOpenMenu: () => void;
+}
+
+export function TileLabel({ participant, isSpeaking, onOpenMenu }: TileLabelProps): ReactElement {
   const selfId = useActiveMeeting().grant.participantId;
   const name = formatParticipantName(participant, selfId);
   const showsRole = participant.role !== 'guest' && participant.id !== selfId;
   return (
     <View style={styles.anchor}>
-      <View style={styles.label}>
+      <View
+        accessible
+        accessibilityActions={[{ name: 'openMenu', label: t('gallery.tileOptions') }]}
+        style={styles.label}
+        onAccessibilityAction={onOpenMenu}
+      >
         {participant.audioMuted ? (
           <Icon name="mic-off" size={13} color="callMuted" label={t('participants.muted')} />
         ) : (
@@ -45,7 +51,6 @@ const styles = StyleSheet.create({
     right: spacing.small,
     bottom: spacing.small,
     flexDirection: 'row',
-    pointerEvents: 'none',
   },
   label: {
     flexShrink: 1,

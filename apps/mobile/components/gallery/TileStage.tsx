@@ -1,4 +1,6 @@
+import { selectSelf } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
+import { useMeetingState } from '@/hooks/useMeetingState';
 import { useAppSelector } from '@/hooks/useStore';
 import { Gallery } from './Gallery';
 import { InvitePrompt } from './InvitePrompt';
@@ -6,10 +8,13 @@ import { SpeakerView } from './SpeakerView';
 
 /** The stage while nothing is shared. */
 export function TileStage(): ReactElement {
-  const viewMode = useAppSelector((state) => state.gallery.viewMode);
+  const showsGallery = useAppSelector(
+    ({ gallery }) => gallery.viewMode === 'gallery' || gallery.editor !== null,
+  );
+  const roomId = useMeetingState((state) => selectSelf(state).roomId);
   return (
     <>
-      {viewMode === 'speaker' ? <SpeakerView /> : <Gallery />}
+      {showsGallery ? <Gallery key={roomId} /> : <SpeakerView />}
       <InvitePrompt />
     </>
   );

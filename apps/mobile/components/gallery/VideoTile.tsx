@@ -1,16 +1,20 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 import { TileConnection } from '@/components/connection/TileConnection';
 import { TileReaction } from '@/components/reactions/TileReaction';
 import { Avatar } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
-import { useAdapters } from '@/context/ServicesContext';
+import { useServices } from '@/context/ServicesContext';
 import { useCameraStream } from '@/hooks/useCameraStream';
 import { useParticipant } from '@/hooks/useMeetingState';
 import { useAppSelector, useStoreValue } from '@/hooks/useStore';
+import { showTileMenu } from '@/lib/gallery/tileMenu';
 import { colors } from '@/lib/theme';
 import { TileFrame } from './TileFrame';
 import { TileLabel } from './TileLabel';
+import { TileMarks } from './TileMarks';
 
 const MAX_AVATAR_SIZE = 72;
 
@@ -28,8 +32,10 @@ export const VideoTile = memo(function VideoTile({
   height,
   isVisible,
 }: VideoTileProps): ReactElement | null {
-  const { VideoView } = useAdapters().media;
-  const { media, grant } = useActiveMeeting();
+  const { adapters, store } = useServices();
+  const { VideoView } = adapters.media;
+  const meeting = useActiveMeeting();
+  const { media, grant } = meeting;
   const participant = useParticipant(participantId);
   const stream = useCameraStream(participantId, isVisible ? Math.max(width, height) : null);
   const isSpeaking = useStoreValue(media.speakingIds, (speakingIds) => speakingIds.includes(participantId));
@@ -39,18 +45,30 @@ export const VideoTile = memo(function VideoTile({
   if (!participant) {
     return null;
   }
+  const openMenu = (): void => showTileMenu(meeting, store, participant);
   return (
-    <View role="figure" aria-label={participant.displayName} style={[styles.tile, { width, height }]}>
-      {stream ? (
-        <VideoView stream={stream} width={width} height={height} fit="cover" isMirrored={isMirrored} />
-      ) : (
-        <Avatar name={participant.displayName} size={Math.min(MAX_AVATAR_SIZE, height * 0.4)} isSolid />
-      )}
-      <TileConnection participantId={participantId} />
-      <TileReaction participantId={participantId} />
-      <TileFrame width={width} height={height} isSpeaking={isSpeaking} />
-      <TileLabel participant={participant} isSpeaking={isSpeaking} />
-    </View>
+    <GestureDetector
+      gesture={Gesture.LongPress().onStart(() => scheduleOnRN(openMenu))}
+      touchAction="manipulation"
+    >
+      <View
+        collapsable={false}
+        role="figure"
+        aria-label={participant.displayName}
+        style={[styles.tile, { width, height }]}
+      >
+        {stream ? (
+          <VideoView stream={stream} width={width} height={height} fit="cover" isMirrored={isMirrored} />
+        ) : (
+          <Avatar name={participant.displayName} size={Math.min(MAX_AVATAR_SIZE, height * 0.4)} isSolid />
+        )}
+        <TileConnection participantId={participantId} />
+        <TileReaction participantId={participantId} />
+        <TileFrame width={width} height={height} isSpeaking={isSpeaking} />
+        <TileLabel participant={participant} isSpeaking={isSpeaking} onOpenMenu={openMenu} />
+        <TileMarks participantId={participantId} />
+      </View>
+    </GestureDetector>
   );
 });
 

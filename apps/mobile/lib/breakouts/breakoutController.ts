@@ -4,28 +4,28 @@ import { t } from '../i18n';
 import type { ActiveMeeting } from '../meeting/ActiveMeeting';
 import { showToast } from '../toasts';
 import type { Unsubscribe } from '../ValueStore';
-import { selectRoomName } from './roomName';
 
-/** Announces each change of room, since it changes who hears the user. */
+/** Draws attention to each change of room, since it changes who hears the user. */
 export function startBreakoutController(meeting: ActiveMeeting): Unsubscribe[] {
+  const requestAttention = (): void => playHaptic('attentionNeeded');
   let previousRoomId: string | null = null;
 
   function announceRoomChange(): void {
     const state = meeting.getState();
     const { roomId } = selectSelf(state);
-    if (roomId !== previousRoomId) {
-      previousRoomId = roomId;
-      showToast(
-        roomId
-          ? t('breakouts.movedToRoom', { room: selectRoomName(state, roomId) })
-          : t('breakouts.movedToMain'),
-      );
+    if (roomId === previousRoomId) {
+      return;
+    }
+    previousRoomId = roomId;
+    requestAttention();
+    // While the rooms are open, the banner names the room.
+    if (state.breakout?.status === 'draft') {
+      showToast(t('breakouts.closed'));
     }
   }
 
-  const requestAttention = (): void => playHaptic('attentionNeeded');
   return [
-    meeting.onStateChange(announceRoomChange),
+    meeting.onEvent('meeting.snapshot', announceRoomChange),
     meeting.onEvent('breakout.open', requestAttention),
     meeting.onEvent('breakout.broadcast', requestAttention),
     meeting.onEvent('breakout.close', requestAttention),

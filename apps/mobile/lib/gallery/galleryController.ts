@@ -1,29 +1,23 @@
-import { activeSpeakerChanged } from '@/store/gallerySlice';
+import { editingEnded, speakersChanged } from '@/store/gallerySlice';
 import type { ActiveMeeting } from '../meeting/ActiveMeeting';
 import type { AppServices } from '../services';
 import type { Unsubscribe } from '../ValueStore';
+import { selectCanArrangeTiles } from './tileOrder';
+import { trackSustainedSpeech } from './trackSustainedSpeech';
 
-const ACTIVE_SPEAKER_DELAY_MS = 1000;
+export function startGalleryController(meeting: ActiveMeeting, { store }: AppServices): Unsubscribe[] {
+  function storeSpeakers(speakerIds: string[]): void {
+    store.dispatch(speakersChanged(speakerIds.filter((id) => id !== meeting.grant.participantId)));
+  }
 
-/** Makes another participant the active speaker after one second of speech. */
-export function startGalleryController(
-  { media, grant }: ActiveMeeting,
-  { store }: AppServices,
-): Unsubscribe[] {
-  let candidateId: string | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function updateCandidate(): void {
-    const speakerId = media.speakingIds.getValue().find((id) => id !== grant.participantId);
-    if (speakerId === candidateId) {
-      return;
-    }
-    candidateId = speakerId;
-    clearTimeout(timer);
-    if (speakerId) {
-      timer = setTimeout(() => store.dispatch(activeSpeakerChanged(speakerId)), ACTIVE_SPEAKER_DELAY_MS);
+  function endEditingIfForbidden(): void {
+    if (store.getState().gallery.editor && !selectCanArrangeTiles(meeting.getState())) {
+      store.dispatch(editingEnded());
     }
   }
 
-  return [media.speakingIds.subscribe(updateCandidate), () => clearTimeout(timer)];
+  return [
+    ...trackSustainedSpeech(meeting.media.speakingIds, storeSpeakers),
+    meeting.onStateChange(endEditingIfForbidden),
+  ];
 }

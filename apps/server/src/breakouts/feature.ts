@@ -4,7 +4,7 @@ import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
 import { breakoutCommands } from './events';
 import { markBreakoutClosed } from './queries';
 import { readBreakoutState } from './rooms';
-import { closeRooms } from './service';
+import { closeRooms, endVisitOnDemotion } from './service';
 
 export function createBreakoutsFeature({ runInMeeting }: Services): Feature {
   return {
@@ -13,6 +13,7 @@ export function createBreakoutsFeature({ runInMeeting }: Services): Feature {
     jobs: defineJob('close_breakout', ({ meetingId, breakoutId }) =>
       runInMeeting(meetingId, (context) => closeRooms(context, breakoutId)).catch(ignoreDeletedMeeting),
     ),
+    onParticipantChanged: endVisitOnDemotion,
     onMeetingEnded: ({ transaction, meeting }) => markBreakoutClosed(transaction, meeting.id),
   };
 }

@@ -1,6 +1,6 @@
 import { BREAKOUT_COUNTDOWN_MS, type CommandPayloads } from '@xinglin/protocol';
 import { enqueueJob } from '../jobs/job';
-import { listParticipants } from '../participants/queries';
+import { listParticipants, type ParticipantRecord } from '../participants/queries';
 import { assertAccess } from '../realtime/access';
 import type { CommandContext, MeetingContext } from '../realtime/context';
 import { enqueueEvent } from '../realtime/outbox';
@@ -46,6 +46,18 @@ export async function joinRoom(
     assertRoomExists(breakout, roomId);
   }
   await setParticipantRooms(context, actor, { roomId });
+}
+
+/** Only a moderator may be in a room without being assigned to it. */
+export async function endVisitOnDemotion(
+  context: MeetingContext,
+  previous: ParticipantRecord,
+  current: ParticipantRecord,
+): Promise<void> {
+  const isDemoted = previous.role !== 'guest' && current.role === 'guest';
+  if (isDemoted && current.roomId !== current.breakoutRoomId) {
+    await setParticipantRooms(context, current, { roomId: null });
+  }
 }
 
 export async function broadcastMessage(

@@ -41,8 +41,11 @@ export const breakoutMessages = defineMessages({
   manage: { en: 'Manage', zh: '管理' },
   joinRoom: { en: 'Join room %{name}', zh: '加入分组 %{name}' },
   returnToMain: { en: 'Return to main room', zh: '返回主会场' },
-  movedToRoom: { en: 'You are now in %{room}', zh: '您已进入%{room}' },
-  movedToMain: { en: 'You are back in the main room', zh: '您已返回主会场' },
+  inRoom: { en: 'You are in %{room}', zh: '您正在%{room}' },
+  closed: {
+    en: 'The rooms have closed. You are back in the main room.',
+    zh: '分组讨论已结束，您已返回主会场。',
+  },
   broadcast: { en: 'Broadcast message', zh: '广播消息' },
   broadcastPlaceholder: { en: 'Type a message', zh: '输入广播内容' },
   sendBroadcast: { en: 'Send to all rooms', zh: '发送至所有分组' },

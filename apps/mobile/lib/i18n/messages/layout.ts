@@ -1,7 +1,27 @@
 import { defineMessages } from '../defineMessages';
 
 export const layoutMessages = defineMessages({
-  title: { en: 'Layout', zh: '布局' },
+  edit: { en: 'Edit layout', zh: '编辑布局' },
+  editHint: { en: 'Drag tiles to change their order', zh: '拖动画面调整顺序' },
+  setByHost: { en: 'The host has set the order for everyone', zh: '主持人已同步布局' },
+  unavailableWhileSharing: { en: 'Available when sharing stops', zh: '共享结束后可用' },
+  dragHint: {
+    en: 'Drag or tap a tile to move it. Hold it at the edge to turn the page.',
+    zh: '拖动或点按画面调整顺序，拖至边缘可翻页。',
+  },
+  destinationHint: { en: 'Now tap its new position, on any page.', zh: '请点按新的位置，可翻页选择。' },
+  position: { en: '%{name}, position %{position}', zh: '%{name}，第 %{position} 位' },
+  saveOwn: { en: 'Only for me', zh: '仅自己使用' },
+  resetOwn: { en: 'Reset my order', zh: '恢复默认顺序' },
+  resetOwnHint: { en: 'Speakers move to the first page again', zh: '发言者将自动显示在第一页' },
+  deploy: { en: 'Deploy layout', zh: '同步布局' },
+  deployHint: { en: 'Show everyone your order of tiles', zh: '让所有人看到您的画面顺序' },
+  deployed: { en: 'Everyone now sees this order', zh: '布局已同步给所有人' },
+  release: { en: 'Release layout', zh: '取消同步布局' },
+  releaseHint: { en: 'Everyone sees the same order until then', zh: '当前所有人的画面顺序相同' },
+  clearSpotlight: { en: 'Clear spotlight', zh: '清除焦点画面' },
+  spotlightHint: { en: 'Hold a tile to spotlight it', zh: '长按画面可设为焦点' },
+  spotlightCount: { en: '%{count} in the spotlight', zh: '已设置 %{count} 个焦点画面' },
 });
 
 export const layoutErrorMessages = defineMessages({
