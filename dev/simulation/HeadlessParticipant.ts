@@ -86,6 +86,20 @@ export class HeadlessParticipant {
     });
   }
 
+  /** Resolves once the state satisfies `condition`. */
+  waitForState(condition: (state: MeetingState) => boolean): Promise<void> {
+    return new Promise((resolve) => {
+      const checkState = (): void => {
+        if (condition(this.state)) {
+          this.socket.offAny(checkState);
+          resolve();
+        }
+      };
+      this.socket.onAny(checkState);
+      checkState();
+    });
+  }
+
   disconnect(): void {
     this.socket.disconnect();
   }
