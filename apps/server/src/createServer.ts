@@ -77,6 +77,7 @@ export async function createServer(
   return {
     services,
     async stop() {
+      logger.info('Server is stopping');
       for (const runStep of shutdownSteps) {
         await runStep();
       }
