@@ -62,7 +62,7 @@ describe('the audit log', () => {
   it('records who shared a file and who viewed it, without its name', async () => {
     const { meeting, host } = await startLiveMeeting(server);
     const guest = await joinAsGuest(server, meeting);
-    await shareFiles(server.url, guest, [await generatePdf()]);
+    await shareFiles(server, guest, await generatePdf());
     await downloadPage(server, host, guest.state.share.activeItemId);
 
     expect(await listEntries(meeting, 'file')).toEqual(['Dr Lin file.shared', 'Dr Chen Wei file.viewed']);

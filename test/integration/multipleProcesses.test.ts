@@ -78,7 +78,7 @@ describe('two web processes and a job process', () => {
   it('serve a page that was uploaded to the other process', async () => {
     const { host, guest } = await startSplitMeeting();
 
-    await shareFiles(peer.url, guest, [await generatePdf({ pageColors: ['blue'] })]);
+    await shareFiles(peer, guest, await generatePdf({ pageColors: ['blue'] }));
 
     const page = await downloadPage(server, host, guest.state.share.activeItemId);
     expect(await readColorGrid(page, 1)).toEqual(['blue']);

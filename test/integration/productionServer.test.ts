@@ -63,9 +63,9 @@ describe('the log at debug level', () => {
     const { meeting } = await startLiveMeeting(server, { title, passcode });
     const guest = await joinAsGuest(production, meeting, { passcode });
     await sendChat(guest, chatText);
-    await shareFiles(production.url, guest, [await generatePdf({ name: `${fileName}.pdf` })]);
+    await shareFiles(production, guest, await generatePdf({ name: `${fileName}.pdf` }));
     const damagedPdf = { name: `${fileName}.pdf`, mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
-    await Promise.allSettled([sendChat(guest, chatText.repeat(100)), shareFiles(production.url, guest, [damagedPdf])]);
+    await Promise.allSettled([sendChat(guest, chatText.repeat(100)), shareFiles(production, guest, damagedPdf)]);
     await guest.sendCommand('meeting.leave', {});
     await waitUntil(() => production.output.includes('meeting.leave'));
 
