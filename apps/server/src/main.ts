@@ -18,5 +18,4 @@ await runEntryPoint(async () => {
     signInRedirectUris: [`${APP_URL_SCHEME}://${SIGN_IN_REDIRECT_PATH}`],
   });
   stopOnSignal(server.stop);
-  logger.info({ host: config.host, port: config.port }, 'Server is listening');
 });

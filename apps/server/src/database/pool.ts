@@ -8,6 +8,9 @@ const IDLE_CONNECTION_TIMEOUT_MS = 5 * 60_000;
 // Releases the meeting locks of a process that is frozen or cut off from the network.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
+/** With the system's default delay, a connection to a host that has crashed looks open for 2 hours. */
+export const KEEP_ALIVE_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
 export type Database = pg.Pool;
 export type Transaction = pg.PoolClient;
 export type Queryable = Database | Transaction;
@@ -20,7 +23,7 @@ export async function connectDatabase(
   const database = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    keepAlive: true,
+    ...KEEP_ALIVE_OPTIONS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

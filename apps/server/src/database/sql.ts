@@ -1,12 +1,21 @@
 import type { QueryResultRow } from 'pg';
 import type { Queryable } from './pool';
 
+const statementNamesBySql = new Map<string, string>();
+
+/** PostgreSQL parses a named statement once for each connection, and can reuse its plan. */
+function getStatementName(sql: string): string {
+  const name = statementNamesBySql.get(sql) ?? `xinglin_${statementNamesBySql.size}`;
+  statementNamesBySql.set(sql, name);
+  return name;
+}
+
 export async function queryRows<Row extends QueryResultRow>(
   database: Queryable,
   sql: string,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  const { rows } = await database.query<Row>(sql, values);
+  const { rows } = await database.query<Row>({ name: getStatementName(sql), text: sql, values });
   return rows;
 }
 

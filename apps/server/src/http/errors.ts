@@ -22,9 +22,12 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   not_found: 404,
   meeting_not_found: 404,
   payload_too_large: 413,
+  file_too_large: 413,
   too_many_attempts: 429,
   rate_limited: 429,
   internal_error: 500,
+  timeout: 504,
+  storage_full: 507,
 };
 
 export function getHttpStatus(code: ErrorCode): number {

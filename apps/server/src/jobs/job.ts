@@ -1,5 +1,6 @@
 import type { JobHelpers, TaskList } from 'graphile-worker';
 import type { Queryable } from '../database/pool';
+import { queryRows } from '../database/sql';
 
 /** Each feature adds its job names and payload types to this interface by declaration merging. */
 export interface JobPayloads {
@@ -23,8 +24,9 @@ export async function enqueueJob<Name extends JobName>(
   payload: JobPayloads[Name],
   { runAt, key, maxAttempts, priority }: JobOptions = {},
 ): Promise<void> {
-  await database.query(
-    `SELECT graphile_worker.add_job($1, $2, run_at => $3, job_key => $4, max_attempts => $5, priority => $6)`,
+  await queryRows(
+    database,
+    `SELECT FROM graphile_worker.add_job($1, $2, run_at => $3, job_key => $4, max_attempts => $5, priority => $6)`,
     [name, JSON.stringify(payload), runAt, key && `${name}:${key}`, maxAttempts, priority],
   );
 }

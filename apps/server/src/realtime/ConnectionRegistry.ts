@@ -3,12 +3,15 @@ import type { Logger } from 'pino';
 import type { Database } from '../database/pool';
 import { recordHeartbeats } from '../participants/queries';
 import type { Connection } from './Connection';
+import { KeyedQueue } from './KeyedQueue';
 import { listEventsAfter } from './outbox';
 import type { RoomSignal } from './signals';
 
 /** The connections of this process, and the delivery of events and signals to them. */
 export class ConnectionRegistry {
   private readonly connectionsByMeetingId = new Map<string, Set<Connection>>();
+  private readonly deliveryQueue = new KeyedQueue();
+  private readonly queuedDeliveriesByMeetingId = new Map<string, Promise<void>>();
 
   constructor(
     private readonly database: Database,
@@ -28,19 +31,16 @@ export class ConnectionRegistry {
     void this.deliverEvents(meetingId);
   }
 
-  /** Concurrent calls are safe: each reads consecutive events, and a connection skips those it has. */
-  async deliverEvents(meetingId: string): Promise<void> {
-    const connections = [...(this.connectionsByMeetingId.get(meetingId) ?? [])];
-    if (connections.length === 0) {
-      return;
-    }
-    const sequence = Math.min(...connections.map(({ deliveredSequence }) => deliveredSequence));
-    try {
-      const events = await listEventsAfter(this.database, meetingId, sequence);
-      connections.forEach((connection) => connection.deliverEvents(events));
-    } catch (error) {
-      this.logger.error({ error, meetingId }, 'Event delivery failed; the next heartbeat retries it');
-    }
+  /** Delivers every event committed so far. Calls made during a read share the one read that follows it. */
+  deliverEvents(meetingId: string): Promise<void> {
+    const delivery =
+      this.queuedDeliveriesByMeetingId.get(meetingId) ??
+      this.deliveryQueue.run(meetingId, () => {
+        this.queuedDeliveriesByMeetingId.delete(meetingId);
+        return this.readAndDeliverEvents(meetingId);
+      });
+    this.queuedDeliveriesByMeetingId.set(meetingId, delivery);
+    return delivery;
   }
 
   deliverSignal({ meetingId, roomId, name, payload }: RoomSignal): void {
@@ -68,6 +68,20 @@ export class ConnectionRegistry {
         .forEach((connection) => connection.disconnect());
     } catch (error) {
       this.logger.error({ error }, 'Heartbeat failed');
+    }
+  }
+
+  private async readAndDeliverEvents(meetingId: string): Promise<void> {
+    const connections = [...(this.connectionsByMeetingId.get(meetingId) ?? [])];
+    if (connections.length === 0) {
+      return;
+    }
+    const sequence = Math.min(...connections.map(({ deliveredSequence }) => deliveredSequence));
+    try {
+      const events = await listEventsAfter(this.database, meetingId, sequence);
+      connections.forEach((connection) => connection.deliverEvents(events));
+    } catch (error) {
+      this.logger.error({ error, meetingId }, 'Event delivery failed; the next heartbeat retries it');
     }
   }
 }

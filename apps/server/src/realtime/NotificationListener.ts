@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { KEEP_ALIVE_OPTIONS } from '../database/pool';
 
 const RECONNECT_DELAY_MS = 500;
 
@@ -20,7 +21,7 @@ export class NotificationListener {
 
   async connect(): Promise<void> {
     const { databaseUrl, logger, handlersByChannel, onListening } = this.options;
-    const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    const client = new pg.Client({ connectionString: databaseUrl, ...KEEP_ALIVE_OPTIONS });
     const handleError = (error: unknown): void => {
       if (this.client === client) {
         logger.warn({ error }, 'LISTEN connection failed');
