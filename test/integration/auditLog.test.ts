@@ -86,7 +86,10 @@ describe('the audit log', () => {
 
     await server.sendRequest('DELETE', `/meetings/${meeting.id}`, account);
 
-    expect(await listEntries(meeting, 'meeting')).toEqual(['Dr Chen Wei meeting.ended', 'Dr Chen Wei meeting.deleted']);
+    expect(await listEntries(meeting, 'meeting')).toEqual([
+      'Dr Chen Wei meeting.ended',
+      'Dr Chen Wei meeting.deleted',
+    ]);
   });
 
   it('rolls back an action whose entry cannot be written', async () => {
@@ -101,7 +104,10 @@ describe('the audit log', () => {
     expect(guest.self.state).toBe('waiting');
   });
 
-  it.each([`UPDATE audit_entries SET action = ''`, 'DELETE FROM audit_entries', 'TRUNCATE audit_entries'])('refuses %s', async (statement) => {
-    await expect(server.database.query(statement)).rejects.toThrow('audit_entries is append-only');
-  });
+  it.each([`UPDATE audit_entries SET action = ''`, 'DELETE FROM audit_entries', 'TRUNCATE audit_entries'])(
+    'refuses %s',
+    async (statement) => {
+      await expect(server.database.query(statement)).rejects.toThrow('audit_entries is append-only');
+    },
+  );
 });

@@ -3,7 +3,13 @@ import { closeBreakoutRooms, moveToBreakoutRooms } from '../support/breakouts';
 import { listChatTexts, sendChat } from '../support/chat';
 import { downloadPage, generatePdf, readColorGrid, shareFiles } from '../support/files';
 import { startRecording, stopRecording, waitForRecording } from '../support/recordings';
-import { flushEvents, getCloseReason, joinAsGuest, listRosterNames, startLiveMeeting } from '../support/scenarios';
+import {
+  flushEvents,
+  getCloseReason,
+  joinAsGuest,
+  listRosterNames,
+  startLiveMeeting,
+} from '../support/scenarios';
 import { launchPeerProcess, SMALL_POOL } from '../support/serverProcesses';
 import { setUpServer } from '../support/setUpServer';
 import { waitUntil } from '../support/time';

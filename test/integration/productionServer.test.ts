@@ -11,7 +11,10 @@ import { waitUntil } from '../support/time';
 
 const server = await setUpServer({ settings: { ...SMALL_POOL, PROCESS_ROLE: 'web' } });
 const metricsPort = await findFreePort();
-const production = await launchProductionProcess(server, { METRICS_PORT: String(metricsPort), LOG_LEVEL: 'debug' });
+const production = await launchProductionProcess(server, {
+  METRICS_PORT: String(metricsPort),
+  LOG_LEVEL: 'debug',
+});
 afterAll(() => production.stop('SIGKILL'));
 
 async function readMetrics() {
@@ -41,7 +44,11 @@ describe('the metrics', () => {
   it('label a request with its route and not its URL', async () => {
     await fetch(`${production.url}/meetings/1234`);
 
-    await expect.poll(readMetrics).toContain('xinglin_http_request_duration_seconds_count{method="GET",route="/meetings/:meetingId",status="401"} 1');
+    await expect
+      .poll(readMetrics)
+      .toContain(
+        'xinglin_http_request_duration_seconds_count{method="GET",route="/meetings/:meetingId",status="401"} 1',
+      );
   });
 
   it('show that Janus is unreachable', async () => {
@@ -64,8 +71,15 @@ describe('the log at debug level', () => {
     const guest = await joinAsGuest(production, meeting, { passcode });
     await sendChat(guest, chatText);
     await shareFiles(production, guest, await generatePdf({ name: `${fileName}.pdf` }));
-    const damagedPdf = { name: `${fileName}.pdf`, mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
-    await Promise.allSettled([sendChat(guest, chatText.repeat(100)), shareFiles(production, guest, damagedPdf)]);
+    const damagedPdf = {
+      name: `${fileName}.pdf`,
+      mimeType: 'application/pdf',
+      buffer: Buffer.from('%PDF-1.7'),
+    };
+    await Promise.allSettled([
+      sendChat(guest, chatText.repeat(100)),
+      shareFiles(production, guest, damagedPdf),
+    ]);
     await guest.sendCommand('meeting.leave', {});
     await waitUntil(() => production.output.includes('meeting.leave'));
 
@@ -75,7 +89,10 @@ describe('the log at debug level', () => {
   });
 
   it('has a JSON object on every line', () => {
-    const entries = production.output.split('\n').slice(0, -1).map((line) => JSON.parse(line));
+    const entries = production.output
+      .split('\n')
+      .slice(0, -1)
+      .map((line) => JSON.parse(line));
 
     expect(entries).toContainEqual(expect.objectContaining({ level: 'info', msg: 'Server has started' }));
   });

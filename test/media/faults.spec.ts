@@ -49,7 +49,10 @@ test('audio and video continue while the server is down', async ({ call, serverP
   await expectTwoWayMedia(call);
 });
 
-test('a server that was killed resumes control of the same peer connections', async ({ call, serverProcess }) => {
+test('a server that was killed resumes control of the same peer connections', async ({
+  call,
+  serverProcess,
+}) => {
   const previousCount = await countPeerConnections(call.host);
 
   await serverProcess.stop('SIGKILL');

@@ -10,7 +10,10 @@ async function submitPasswords(page, password, confirmation) {
 }
 
 test('setting a password', async ({ browser, server, language }) => {
-  const account = await createAccount(server, { ...SAMPLE_DATA[language].host, email: `chen.wei@${language}.hospital.example` });
+  const account = await createAccount(server, {
+    ...SAMPLE_DATA[language].host,
+    email: `chen.wei@${language}.hospital.example`,
+  });
   const link = await obtainPasswordLink(server, account);
   const page = await browser.newPage({ locale: language });
 

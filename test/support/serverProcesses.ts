@@ -11,6 +11,7 @@ export function launchPeerProcess({ options }: TestServer, settings = {}) {
   return ServerProcess.launch('development', {
     ...options.settings,
     ...SMALL_POOL,
+    PROCESS_ROLE: 'all',
     PREVIEW_URL: options.previewUrl,
     ...settings,
   });
@@ -21,6 +22,7 @@ export async function launchProductionProcess({ options }: TestServer, settings 
   return ServerProcess.launch('production', {
     ...options.settings,
     ...SMALL_POOL,
+    PROCESS_ROLE: 'all',
     JANUS_URLS: `ws://127.0.0.1:${await findFreePort()}`,
     JANUS_API_SECRET: generateToken(),
     ...settings,

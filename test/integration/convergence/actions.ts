@@ -26,35 +26,76 @@ async function openBreakouts({ actor }: ActionInput) {
 
 /** Each command with its relative frequency. Any client sends any of them, whether or not it may. */
 export const COMMAND_ACTIONS: Record<string, [weight: number, action: Action]> = {
-  admit: [8, ({ actor }) => actor.sendCommand('participant.admit', { participantIds: actor.state.participants.map(({ id }) => id) })],
+  admit: [
+    8,
+    ({ actor }) =>
+      actor.sendCommand('participant.admit', {
+        participantIds: actor.state.participants.map(({ id }) => id),
+      }),
+  ],
   deny: [1, createTargetAction('participant.deny')],
   remove: [2, createTargetAction('participant.remove')],
   mute: [1, createTargetAction('participant.mute')],
   lowerHand: [1, createTargetAction('participant.lowerHand')],
   raiseHand: [1, ({ actor }) => actor.sendCommand('participant.raiseHand', {})],
-  setRole: [6, ({ actor, target, flag }) => actor.sendCommand('participant.setRole', { participantId: target.id, role: flag ? 'cohost' : 'guest' })],
+  setRole: [
+    6,
+    ({ actor, target, flag }) =>
+      actor.sendCommand('participant.setRole', { participantId: target.id, role: flag ? 'cohost' : 'guest' }),
+  ],
   setDevices: [2, ({ actor, flag }) => actor.sendCommand('participant.setDevices', { audioMuted: flag })],
   join: [4, ({ actor, flag }) => actor.sendCommand('meeting.join', { audioMuted: flag, videoOn: flag })],
   leave: [1, ({ actor }) => actor.sendCommand('meeting.leave', {})],
   configure: [2, ({ actor, flag }) => actor.sendCommand('meeting.configure', { waitingRoom: flag })],
   sendPublicChat: [5, ({ actor }) => sendChat(actor, 'BP 150/95')],
-  sendPrivateChat: [5, ({ actor, target }) => sendChat(actor, 'INR 3.1', { recipientId: target === actor ? null : target.id })],
+  sendPrivateChat: [
+    5,
+    ({ actor, target }) => sendChat(actor, 'INR 3.1', { recipientId: target === actor ? null : target.id }),
+  ],
   react: [3, ({ actor, flag }) => actor.sendCommand('reaction.set', { emoji: flag ? '👍' : '👏' })],
-  spotlight: [3, ({ actor, target, flag }) => actor.sendCommand('spotlight.set', { participantId: target.id, spotlighted: flag })],
-  deployLayout: [2, ({ actor, target }) => actor.sendCommand('layout.deploy', { order: [target.id, actor.id] })],
+  spotlight: [
+    3,
+    ({ actor, target, flag }) =>
+      actor.sendCommand('spotlight.set', { participantId: target.id, spotlighted: flag }),
+  ],
+  deployLayout: [
+    2,
+    ({ actor, target }) => actor.sendCommand('layout.deploy', { order: [target.id, actor.id] }),
+  ],
   releaseLayout: [1, ({ actor }) => actor.sendCommand('layout.release', {})],
   openBreakouts: [6, openBreakouts],
-  assignRoom: [2, (input) => input.actor.sendCommand('breakout.assign', { participantId: input.target.id, roomId: selectRoomId(input) })],
+  assignRoom: [
+    2,
+    (input) =>
+      input.actor.sendCommand('breakout.assign', {
+        participantId: input.target.id,
+        roomId: selectRoomId(input),
+      }),
+  ],
   joinRoom: [8, (input) => input.actor.sendCommand('breakout.join', { roomId: selectRoomId(input) })],
   returnToMainRoom: [1, ({ actor }) => actor.sendCommand('breakout.join', { roomId: null })],
   broadcast: [2, ({ actor }) => actor.sendCommand('breakout.broadcast', { text: 'Five minutes left' })],
   closeBreakouts: [1, ({ actor }) => actor.sendCommand('breakout.close', {})],
   shareScreen: [3, ({ actor }) => actor.sendCommand('share.addScreen', {})],
-  stopShare: [1, ({ actor }) => actor.sendCommand('share.stop', { shareId: actor.state.share?.id ?? actor.id })],
+  stopShare: [
+    1,
+    ({ actor }) => actor.sendCommand('share.stop', { shareId: actor.state.share?.id ?? actor.id }),
+  ],
   requestTakeOver: [2, ({ actor }) => actor.sendCommand('share.requestTakeOver', {})],
-  answerTakeOver: [2, ({ actor, flag }) => actor.sendCommand('share.answerTakeOver', { requesterId: actor.state.takeOverRequest?.requesterId ?? actor.id, approved: flag })],
+  answerTakeOver: [
+    2,
+    ({ actor, flag }) =>
+      actor.sendCommand('share.answerTakeOver', {
+        requesterId: actor.state.takeOverRequest?.requesterId ?? actor.id,
+        approved: flag,
+      }),
+  ],
   startRecording: [2, ({ actor }) => actor.sendCommand('recording.start', {})],
-  stopRecording: [2, ({ actor }) => actor.sendCommand('recording.stop', { recordingId: actor.state.recording?.id ?? actor.id })],
+  stopRecording: [
+    2,
+    ({ actor }) =>
+      actor.sendCommand('recording.stop', { recordingId: actor.state.recording?.id ?? actor.id }),
+  ],
 };
 
 /** A rejection handler. A refusal is expected of a random command; a server failure is not. */

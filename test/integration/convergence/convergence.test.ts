@@ -3,7 +3,14 @@ import { afterAll, expect, it, vi } from 'vitest';
 import { getParticipant } from '../../../apps/server/src/participants/queries';
 import { readSnapshot } from '../../../apps/server/src/realtime/snapshot';
 import type { HeadlessParticipant } from '../../../dev/simulation/HeadlessParticipant';
-import { connectGuest, connectWithGrant, joinAsGuest, joinAsHost, joinGuests, startLiveMeeting } from '../../support/scenarios';
+import {
+  connectGuest,
+  connectWithGrant,
+  joinAsGuest,
+  joinAsHost,
+  joinGuests,
+  startLiveMeeting,
+} from '../../support/scenarios';
 import { launchPeerProcess } from '../../support/serverProcesses';
 import { setUpServer } from '../../support/setUpServer';
 import { COMMAND_ACTIONS, ignoreRefusal } from './actions';
@@ -30,7 +37,11 @@ const stepArbitrary = fc.record({
   flag: fc.boolean(),
 });
 // The steps of one batch run concurrently.
-const batchArbitrary = fc.uniqueArray(stepArbitrary, { selector: (step) => step.actorIndex, minLength: 1, maxLength: 4 });
+const batchArbitrary = fc.uniqueArray(stepArbitrary, {
+  selector: (step) => step.actorIndex,
+  minLength: 1,
+  maxLength: 4,
+});
 const scriptArbitrary = fc.noBias(fc.array(batchArbitrary, { maxLength: 100, size: 'max' }));
 
 /** Returns every connection that the script opened. */
@@ -56,7 +67,9 @@ async function runScript(batches) {
       await reconnectClient(actorIndex, flag ? server : peer);
     } else {
       const [, runAction] = COMMAND_ACTIONS[name];
-      await runAction({ actor: clients[actorIndex], target: clients[targetIndex], flag }).catch(ignoreRefusal);
+      await runAction({ actor: clients[actorIndex], target: clients[targetIndex], flag }).catch(
+        ignoreRefusal,
+      );
     }
   }
 
@@ -72,32 +85,44 @@ function readFreshSnapshot({ id, grant }: HeadlessParticipant) {
   );
 }
 
-it('keeps each client equal to a fresh snapshot and leaks nothing, whatever clients do', { timeout: 600_000 }, async () => {
-  const receivedNames = new Set();
+it(
+  'keeps each client equal to a fresh snapshot and leaks nothing, whatever clients do',
+  { timeout: 600_000 },
+  async () => {
+    const receivedNames = new Set();
 
-  await fc.assert(
-    fc.asyncProperty(scriptArbitrary, async (batches) => {
-      const clients = await runScript(batches);
+    await fc.assert(
+      fc.asyncProperty(scriptArbitrary, async (batches) => {
+        const clients = await runScript(batches);
 
-      await vi.waitFor(async () => {
-        for (const client of clients.filter(({ socket }) => socket.connected)) {
-          const snapshot = await readFreshSnapshot(client);
-          expect(client.state).toEqual(snapshot);
+        await vi.waitFor(async () => {
+          for (const client of clients.filter(({ socket }) => socket.connected)) {
+            const snapshot = await readFreshSnapshot(client);
+            expect(client.state).toEqual(snapshot);
+          }
+        }, 10_000);
+        expect(clients.flatMap(({ events }) => listLeakedEvents(events))).toEqual([]);
+
+        for (const client of clients) {
+          client.events.forEach(({ name }) => receivedNames.add(name));
+          client.disconnect();
         }
-      }, 10_000);
-      expect(clients.flatMap(({ events }) => listLeakedEvents(events))).toEqual([]);
+      }),
+      // A failure that depends on a race does not shrink reliably.
+      { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true },
+    );
 
-      for (const client of clients) {
-        client.events.forEach(({ name }) => receivedNames.add(name));
-        client.disconnect();
-      }
-    }),
-    // A failure that depends on a race does not shrink reliably.
-    { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true },
-  );
-
-  // Guards against scripts in which the server refuses nearly everything.
-  expect([...receivedNames]).toEqual(
-    expect.arrayContaining(['breakout.open', 'chat.message', 'connection.close', 'layout.deploy', 'recording.state', 'share.active', 'spotlight.set']),
-  );
-});
+    // Guards against scripts in which the server refuses nearly everything.
+    expect([...receivedNames]).toEqual(
+      expect.arrayContaining([
+        'breakout.open',
+        'chat.message',
+        'connection.close',
+        'layout.deploy',
+        'recording.state',
+        'share.active',
+        'spotlight.set',
+      ]),
+    );
+  },
+);

@@ -16,7 +16,13 @@ function isInViewerRoom(state: MeetingState, participantId) {
 }
 
 /** The events that would have told the viewer what a snapshot tells them. */
-function listEquivalentEvents({ participants, chatMessages, reactions, share, takeOverRequest }: MeetingState) {
+function listEquivalentEvents({
+  participants,
+  chatMessages,
+  reactions,
+  share,
+  takeOverRequest,
+}: MeetingState) {
   return [
     ...participants.map((payload) => ({ name: 'participant.state', payload })),
     ...chatMessages.map((payload) => ({ name: 'chat.message', payload })),
@@ -47,7 +53,10 @@ function mayReceive(state: MeetingState, event: MeetingEvent) {
     case 'participant.state':
       return ['waiting', 'denied'].includes(payload.state) ? isModerator(self) : payload.state !== 'prejoin';
     case 'chat.message':
-      return payload.roomId === self.roomId && (!payload.recipientId || [payload.senderId, payload.recipientId].includes(self.id));
+      return (
+        payload.roomId === self.roomId &&
+        (!payload.recipientId || [payload.senderId, payload.recipientId].includes(self.id))
+      );
     case 'reaction.set':
       return isInViewerRoom(state, payload.participantId);
     case 'share.active':

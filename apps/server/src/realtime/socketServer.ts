@@ -1,4 +1,5 @@
 import type http from 'node:http';
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { object, string } from 'yup';
 import type { Feature, Services } from '../feature';
@@ -110,6 +111,8 @@ export async function startSocketServer(
   return async () => {
     clearInterval(heartbeatTimer);
     await dispatcher.pendingMessages.waitForOperations();
+    // io.close() would discard the acknowledgements that Engine.IO has not written yet.
+    await waitForNextTurn();
     const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await io.close();
     clearTimeout(shutdownTimer);

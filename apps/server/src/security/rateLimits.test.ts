@@ -1,5 +1,11 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { connectWithGrant, createAccount, joinAsGuest, startLiveMeeting } from '../../../../test/support/scenarios';
+import {
+  connectGuest,
+  connectWithGrant,
+  createAccount,
+  joinAsGuest,
+  startLiveMeeting,
+} from '../../../../test/support/scenarios';
 import { setUpServer } from '../../../../test/support/setUpServer';
 import { getUpgradeAddress } from '../http/request';
 
@@ -23,14 +29,17 @@ async function countOutcomes(repeatCount, operation) {
 }
 
 function sendCommands(participant, commandCount) {
-  return countOutcomes(commandCount, () => participant.sendCommand('pin.set', { participantIds: [] }));
+  return countOutcomes(commandCount, () =>
+    participant.sendCommand('meeting.join', { audioMuted: true, videoOn: false }),
+  );
 }
 
 describe('a socket', () => {
   it('is refused its 201st command in 10 seconds', async () => {
-    const { host } = await startLiveMeeting(server);
+    const { meeting } = await startLiveMeeting(server);
+    const guest = await connectGuest(server, meeting);
 
-    expect(await sendCommands(host, 201)).toEqual({ ok: 200, rate_limited: 1 });
+    expect(await sendCommands(guest, 201)).toEqual({ ok: 200, rate_limited: 1 });
   });
 
   it('may send commands again in the next window', async () => {
@@ -67,14 +76,17 @@ describe('a socket', () => {
   it('is refused a command over 64 KB', async () => {
     const { host } = await startLiveMeeting(server);
 
-    await expect(host.sendCommand('layout.deploy', { order: Array(2000).fill(host.id) })).rejects.toMatchObject({ code: 'payload_too_large' });
+    await expect(
+      host.sendCommand('layout.deploy', { order: Array(2000).fill(host.id) }),
+    ).rejects.toMatchObject({ code: 'payload_too_large' });
   });
 });
 
 describe('an HTTP client', () => {
   it('is told when to retry after 120 meeting writes in a minute', async () => {
     const { token } = await createAccount(server);
-    const postMeeting = () => fetch(`${server.url}/meetings`, { method: 'POST', headers: { authorization: `Bearer ${token}` } });
+    const postMeeting = () =>
+      fetch(`${server.url}/meetings`, { method: 'POST', headers: { authorization: `Bearer ${token}` } });
     await countOutcomes(120, postMeeting);
 
     const response = await postMeeting();
@@ -98,7 +110,10 @@ describe('getUpgradeAddress', () => {
     [2, '192.0.2.1'],
     [5, '192.0.2.1'],
   ])('with %i trusted proxies returns %s', (trustedProxyCount, expectedAddress) => {
-    const request = { headers: { 'x-forwarded-for': '192.0.2.1, 192.0.2.2' }, socket: { remoteAddress: '127.0.0.1' } };
+    const request = {
+      headers: { 'x-forwarded-for': '192.0.2.1, 192.0.2.2' },
+      socket: { remoteAddress: '127.0.0.1' },
+    };
 
     expect(getUpgradeAddress(request, trustedProxyCount)).toBe(expectedAddress);
   });
