@@ -39,6 +39,11 @@ function readText(environment: Environment, name: string): string | undefined {
   return environment[name]?.trim() || undefined;
 }
 
+/** Converts the full-width characters of a Chinese IME. Not for secrets and paths, which must stay as they are. */
+function readNormalizedText(environment: Environment, name: string): string | undefined {
+  return readText(environment, name)?.normalize('NFKC');
+}
+
 function parseUrl(name: string, value: string | undefined, protocols: string[], example: string): string {
   if (!value || !protocols.includes(URL.parse(value)?.protocol ?? '')) {
     throw createSettingError(name, value, `a URL such as ${example}`);
@@ -51,7 +56,7 @@ function readUrl(environment: Environment, name: string, protocols: string[], ex
 }
 
 function readUrlList(environment: Environment, name: string, protocols: string[], example: string): string[] {
-  const values = readText(environment, name)?.match(/[^\s,]+/g) ?? [undefined];
+  const values = readNormalizedText(environment, name)?.match(/[^\s,;、]+/g) ?? [undefined];
   return values.map((value) => parseUrl(name, value, protocols, example));
 }
 
@@ -61,7 +66,7 @@ function readInteger(
   defaultValue: number,
   [minimum, maximum]: [number, number],
 ): number {
-  const value = readText(environment, name) ?? String(defaultValue);
+  const value = readNormalizedText(environment, name) ?? String(defaultValue);
   if (!/^\d+$/.test(value) || Number(value) < minimum || Number(value) > maximum) {
     throw createSettingError(name, value, `an integer from ${minimum} to ${maximum}`);
   }
@@ -94,7 +99,7 @@ function readChoice<Choice extends string>(
   choices: readonly Choice[],
   defaultValue: Choice,
 ): Choice {
-  const value = readText(environment, name)?.toLowerCase() ?? defaultValue;
+  const value = readNormalizedText(environment, name)?.toLowerCase() ?? defaultValue;
   const choice = choices.find((candidate) => candidate === value);
   if (!choice) {
     throw createSettingError(name, value, `one of ${choices.join(', ')}`);
