@@ -19,7 +19,7 @@ export function disableStun(connection: RTCPeerConnection): void {
   connection.iceTransports.forEach((transport) => (transport.connection.stunServer = undefined));
 }
 
-function packetizeFrame(frame: Buffer, frameIndex: number): Buffer[] {
+export function packetizeFrame(frame: Buffer, frameIndex: number): Buffer[] {
   return Array.from({ length: Math.ceil(frame.length / MAX_PAYLOAD_BYTES) }, (_, index) => {
     const flags = VP8_HAS_EXTENSION | (index === 0 ? VP8_START_OF_PARTITION : 0);
     const descriptor = Buffer.of(flags, VP8_HAS_PICTURE_ID, 0, 0);

@@ -38,7 +38,9 @@ test('a new meeting is assigned to the less loaded instance', async ({ cluster: 
   expect(second.instanceUrl).not.toBe(first.instanceUrl);
 });
 
-test("a guest is assigned to their meeting's instance, although it is busier", async ({ cluster: { server } }) => {
+test("a guest is assigned to their meeting's instance, although it is busier", async ({
+  cluster: { server },
+}) => {
   const { meeting, instanceUrl } = await startMeetingWithMedia(server);
 
   const guest = await joinAsGuest(server, meeting);
@@ -46,7 +48,9 @@ test("a guest is assigned to their meeting's instance, although it is busier", a
   expect(await openMediaSession(server, guest)).toBe(instanceUrl);
 });
 
-test('a meeting moves to another instance when its own is down', async ({ cluster: { server, instances } }) => {
+test('a meeting moves to another instance when its own is down', async ({
+  cluster: { server, instances },
+}) => {
   const { host, instanceUrl } = await startMeetingWithMedia(server);
 
   await instances.find(({ url }) => url === instanceUrl).kill();

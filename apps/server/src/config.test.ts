@@ -20,7 +20,12 @@ describe('readConfig', () => {
   });
 
   it('reads the full-width characters of a Chinese IME', () => {
-    const config = readConfig({ ...VALID_ENVIRONMENT, PORT: '４０１０', PROCESS_ROLE: 'Ｗｅｂ', JANUS_URLS: 'ws://a：1，ws://b：2' });
+    const config = readConfig({
+      ...VALID_ENVIRONMENT,
+      PORT: '４０１０',
+      PROCESS_ROLE: 'Ｗｅｂ',
+      JANUS_URLS: 'ws://a：1，ws://b：2',
+    });
 
     expect(config).toMatchObject({ port: 4010, processRole: 'web', janusUrls: ['ws://a:1', 'ws://b:2'] });
   });
