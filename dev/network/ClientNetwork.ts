@@ -104,11 +104,12 @@ export class ClientNetwork {
       ip link set lan up
       ip link set wan up
       ip route add default dev wan via ${SERVER_ADDRESS} onlink`);
+    // Janus sends UDP only through the interface that it is bound to, so the link joins that bridge.
     await this.server.runScript(`
-      echo 1 > /proc/sys/net/ipv4/conf/${serverInterface}/route_localnet
+      echo 1 > /proc/sys/net/ipv4/conf/$XINGLIN_MEDIA_INTERFACE/route_localnet
       ip link set ${serverInterface} ${LINK_OPTIONS}
-      ip link set ${serverInterface} up
-      ip route add ${subnet}.0/24 dev ${serverInterface} via ${subnet}.1 onlink
+      ip link set ${serverInterface} master $XINGLIN_MEDIA_INTERFACE up
+      ip route add ${subnet}.0/24 dev $XINGLIN_MEDIA_INTERFACE via ${subnet}.1 onlink
       nft 'table ip ${serverInterface} {
         chain prerouting { type nat hook prerouting priority 0; ip daddr ${LOOPBACK_ALIAS} dnat to 127.0.0.1; }
       }'`);
