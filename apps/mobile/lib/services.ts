@@ -36,6 +36,9 @@ export async function createServices(adapters: Adapters): Promise<AppServices> {
     }
   });
 
+  // A meeting that ended with the app being killed has left its pages behind.
+  adapters.files.clearCache();
+
   // A keystore that cannot be read, as after a restore from backup, leaves the user signed out.
   await Promise.allSettled([
     restoreStore(store),

@@ -1,4 +1,5 @@
 import { array, number, object, tuple } from 'yup';
+import { AppError } from './errors';
 import { flagField, idField } from './fields';
 import { fileEventReducers, MAX_PAGE_COUNT, type FileEvents, type FileKind, type FileState } from './files';
 import { emptyPayloadSchema, upsertById, type EventReducers } from './messages';
@@ -151,6 +152,13 @@ export const shareEventReducers: EventReducers<ShareState, ShareEvents> = {
     strokes: strokes.filter(({ id }) => !strokeIds.includes(id)),
   }),
 };
+
+/** Throws if a share of `itemCount` items cannot take another. */
+export function assertItemCapacity(itemCount: number): void {
+  if (itemCount >= MAX_SHARE_ITEM_COUNT) {
+    throw new AppError('share_item_limit_exceeded', `A share holds at most ${MAX_SHARE_ITEM_COUNT} items`);
+  }
+}
 
 export function selectActiveShareItem({ share }: Pick<ShareState, 'share'>): ShareItem | undefined {
   return share?.items.find(({ id }) => id === share.activeItemId);

@@ -1,3 +1,4 @@
+export { ActionCard } from './ActionCard';
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';

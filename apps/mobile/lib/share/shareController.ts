@@ -1,5 +1,38 @@
+import type { EventPayloads } from '@xinglin/protocol';
+import { panelOpened } from '@/store/callSlice';
+import { startPageController } from '../files/pageController';
+import { startUploadController } from '../files/uploadController';
+import { playHaptic } from '../haptics';
+import { t } from '../i18n';
+import type { ActiveMeeting } from '../meeting/ActiveMeeting';
+import type { AppServices } from '../services';
+import { showSuccessToast, showToast } from '../toasts';
 import type { Unsubscribe } from '../ValueStore';
+import { startScreenController } from './screenController';
+import { selectIsPresenter } from './shareSelectors';
 
-export function startShareController(): Unsubscribe[] {
-  return [];
+export function startShareController(meeting: ActiveMeeting, services: AppServices): Unsubscribe[] {
+  function announceTakeOver({ requesterId, outcome }: EventPayloads['share.takeOverClosed']): void {
+    if (requesterId !== meeting.grant.participantId || outcome === 'cancelled') {
+      return;
+    }
+    if (outcome === 'approved') {
+      showSuccessToast(t('share.takeOverApproved'));
+      services.store.dispatch(panelOpened('share'));
+    } else {
+      showToast(t(outcome === 'declined' ? 'share.takeOverDeclined' : 'share.takeOverExpired'));
+    }
+  }
+
+  return [
+    ...startScreenController(meeting),
+    ...startUploadController(meeting, services),
+    ...startPageController(meeting, services),
+    meeting.onEvent('share.takeOverClosed', announceTakeOver),
+    meeting.onEvent('share.takeOverRequested', () => {
+      if (selectIsPresenter(meeting.getState())) {
+        playHaptic('attentionNeeded');
+      }
+    }),
+  ];
 }

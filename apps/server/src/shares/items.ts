@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
   AppError,
+  assertItemCapacity,
   MAX_PAGE_COUNT,
-  MAX_SHARE_ITEM_COUNT,
   type CommandPayloads,
   type FileKind,
   type PageReference,
@@ -33,9 +33,7 @@ async function createItem(
   share: ShareSession | undefined,
   item: Pick<ShareItem, 'id' | 'kind'>,
 ): Promise<void> {
-  if (share && share.items.length >= MAX_SHARE_ITEM_COUNT) {
-    throw new AppError('share_item_limit_exceeded', `A share holds at most ${MAX_SHARE_ITEM_COUNT} items`);
-  }
+  assertItemCapacity(share?.items.length ?? 0);
   const shareId = share?.id ?? (await insertShare(transaction, actor, item.id));
   if (!(await insertItem(transaction, shareId, item))) {
     throw new AppError('invalid_request', `itemId ${item.id} is in use`);

@@ -1,7 +1,44 @@
 import { MAX_FILE_MEGABYTES, MAX_IMAGE_MEGAPIXELS, MAX_PAGE_COUNT } from '@xinglin/protocol';
 import { defineMessages } from '../defineMessages';
 
-export const fileMessages = defineMessages({});
+export const fileMessages = defineMessages({
+  document: { en: 'PDF', zh: 'PDF' },
+  library: { en: 'Photos', zh: '相册' },
+  camera: { en: 'Take a photo', zh: '拍照' },
+  limitsHint: {
+    en: 'Up to %{megabytes} MB a file. Photos taken here are not saved to your phone.',
+    zh: '单个文件不超过 %{megabytes} MB。在此拍摄的照片不会存入手机相册。',
+  },
+  cameraDeniedTitle: { en: 'Camera access is off', zh: '未开启相机权限' },
+  cameraDeniedMessage: {
+    en: 'Allow the camera in system settings to take a photo.',
+    zh: '请在系统设置中允许使用相机后再拍照。',
+  },
+  photoStatus: {
+    en: 'Photo %{number} of %{total} · %{description}',
+    zh: '第 %{number}/%{total} 张 · %{description}',
+  },
+  queued: { en: 'Waiting to upload', zh: '等待上传' },
+  uploading: { en: 'Uploading %{percent}%', zh: '正在上传 %{percent}%' },
+  reconnecting: { en: 'Waiting for the network at %{percent}%', zh: '已上传 %{percent}%，等待网络恢复' },
+  processing: { en: 'Preparing…', zh: '正在处理…' },
+  paused: {
+    en: 'Paused because sharing stopped or you changed rooms.',
+    zh: '共享已停止或您已切换会场，上传已暂停。',
+  },
+  resume: { en: 'Resume', zh: '继续' },
+  retry: { en: 'Retry', zh: '重试' },
+  skip: { en: 'Skip', zh: '跳过' },
+  cancelUpload: { en: 'Cancel uploading %{title}', zh: '取消上传%{title}' },
+  dismissUpload: { en: 'Dismiss %{title}', zh: '忽略%{title}' },
+  pageLoading: { en: 'Loading the page…', zh: '正在加载页面…' },
+  pageFailed: { en: 'This page could not be shown', zh: '无法显示此页' },
+  readerPageFailed: { en: 'Could not load. Tap to try again.', zh: '加载失败，点击重试' },
+  detailLoading: { en: 'Loading full detail…', zh: '正在加载高清图…' },
+  detailFailed: { en: 'Low resolution. Retrying…', zh: '当前为低清图，正在重试…' },
+  photoTitle: { en: { one: 'Photo', other: 'Photos' }, zh: '照片' },
+  photoCount: { en: { one: 'Photo', other: '%{count} photos' }, zh: '%{count} 张照片' },
+});
 
 export const fileErrorMessages = defineMessages({
   file_too_large: {

@@ -1,0 +1,32 @@
+import { fitViewport, getLabelledStrokes, type PageReference } from '@xinglin/protocol';
+import type { ReactElement } from 'react';
+import { useDerivedValue } from 'react-native-reanimated';
+import { PageImages } from './PageImages';
+import { AuthorLabel, StrokeLayer } from './StrokeLayer';
+import { useDrawing } from './useDrawing';
+import { ZoomArea } from './ZoomArea';
+import type { ZoomGestureOptions } from './zoomGesture';
+
+interface AnnotatedPageProps extends Omit<ZoomGestureOptions, 'drawGesture'> {
+  page: PageReference;
+  label: string;
+  isDrawing: boolean;
+}
+
+/** A zoomable page with everyone's strokes. */
+export function AnnotatedPage({ page, isDrawing, ...props }: AnnotatedPageProps): ReactElement {
+  const { viewport } = props.control;
+  const { pageSize, viewSize } = props.layout;
+  const transform = useDerivedValue(() => fitViewport(viewport.get(), pageSize, viewSize));
+  const { gesture, strokes, draft } = useDrawing(page, transform);
+  return (
+    <ZoomArea {...props} drawGesture={isDrawing ? gesture : undefined} content={<PageImages page={page} />}>
+      {(isDrawing || strokes.length > 0) && (
+        <StrokeLayer strokes={strokes} draft={draft} transform={transform} viewSize={viewSize} />
+      )}
+      {getLabelledStrokes(strokes).map((stroke) => (
+        <AuthorLabel key={stroke.authorId} stroke={stroke} transform={transform} viewSize={viewSize} />
+      ))}
+    </ZoomArea>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ShareItem, ShareSession } from '@xinglin/protocol';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Filmstrip } from '@/components/gallery/Filmstrip';
+import { Column } from '@/components/ui';
+import { useFormFactor } from '@/hooks/useFormFactor';
+import { useAppSelector } from '@/hooks/useStore';
+import { TILE_GAP } from '@/lib/gallery/tileGeometry';
+import { t } from '@/lib/i18n';
+import { getItemTitle } from '@/lib/share/shareSelectors';
+import { ControlButton } from './ContentFrame';
+import { DocumentReader } from './DocumentReader';
+import { PagePicker } from './PagePicker';
+import { PageView } from './PageView';
+import { ScreenView } from './ScreenView';
+import { ShareBar } from './ShareBar';
+
+/** A view of one item that replaces the shared content on this device until it is closed. */
+interface Subview {
+  kind: 'reader' | 'pagePicker';
+  itemId: string;
+}
+
+/** The stage while someone is presenting. */
+export function ShareView({
+  share,
+  activeItem,
+}: {
+  share: ShareSession;
+  activeItem: ShareItem;
+}): ReactElement {
+  const { isLandscape, isShort } = useFormFactor();
+  const isPanelOpen = useAppSelector((state) => state.call.openPanel !== null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [subview, setSubview] = useState<Subview | null>(null);
+  const subviewItem = share.items.find(({ id }) => id === subview?.itemId);
+
+  const expandButton = (
+    <ControlButton
+      icon={isExpanded ? 'minimize' : 'maximize'}
+      label={t(isExpanded ? 'share.showVideos' : 'share.hideVideos')}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
+
+  function renderContent(): ReactElement {
+    if (subviewItem?.kind === 'file') {
+      const Content = subview?.kind === 'reader' ? DocumentReader : PagePicker;
+      const title = getItemTitle(subviewItem, share.items);
+      return <Content item={subviewItem} title={title} onClose={() => setSubview(null)} />;
+    }
+    return (
+      <>
+        <ShareBar share={share} activeItem={activeItem} />
+        {activeItem.kind === 'screen' ? (
+          <ScreenView expandButton={expandButton} />
+        ) : (
+          // The key ensures that nothing of the previous page is drawn under the new page's title.
+          <PageView
+            key={`${activeItem.id}:${activeItem.pageIndex}`}
+            item={activeItem}
+            title={getItemTitle(activeItem, share.items)}
+            expandButton={expandButton}
+            onOpen={(kind) => setSubview({ kind, itemId: activeItem.id })}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <View style={[styles.view, isLandscape && styles.landscapeView]}>
+      {!isExpanded && !(isShort && isPanelOpen) && (
+        <View style={[styles.filmstrip, isLandscape && styles.verticalFilmstrip]}>
+          <Filmstrip isVertical={isLandscape} />
+        </View>
+      )}
+      <Column isFlexible role="region" aria-label={t('share.sharedContent')}>
+        {renderContent()}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1, rowGap: TILE_GAP },
+  landscapeView: { flexDirection: 'row-reverse' },
+  filmstrip: { paddingHorizontal: TILE_GAP },
+  verticalFilmstrip: { flexDirection: 'row' },
+});

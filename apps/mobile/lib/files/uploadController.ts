@@ -1,0 +1,95 @@
+import { AppError, selectSelf, type MeetingState } from '@xinglin/protocol';
+import { isUploadPending, uploadChanged, type Upload } from '@/store/shareSlice';
+import { playHaptic } from '../haptics';
+import type { ActiveMeeting } from '../meeting/ActiveMeeting';
+import type { AppServices } from '../services';
+import { selectOwnItems } from '../share/shareSelectors';
+import type { Unsubscribe } from '../ValueStore';
+import { getAuthorizationHeaders } from './authorization';
+import { runUpload } from './runUpload';
+import { TusClient } from './TusClient';
+
+/** Finishing the upload would then start a share, or reach a room, that the user did not choose. */
+function hasLostDestination(upload: Upload, previous: MeetingState, current: MeetingState): boolean {
+  const hasItem = (state: MeetingState): boolean => selectOwnItems(state).some(({ id }) => id === upload.id);
+  const hasShareEnded = selectOwnItems(previous).length > 0 && previous.share?.id !== current.share?.id;
+  return (
+    hasShareEnded || (hasItem(previous) && !hasItem(current)) || selectSelf(current).roomId !== upload.roomId
+  );
+}
+
+/** Runs the queued uploads one at a time, so that the first appears as early as the link allows. */
+export function startUploadController(
+  meeting: ActiveMeeting,
+  { store, adapters }: AppServices,
+): Unsubscribe[] {
+  const headers = getAuthorizationHeaders(meeting.grant);
+  const client = new TusClient({ api: meeting.api, headers, sendChunk: adapters.files.sendChunk });
+  let running: { upload: Upload; abortController: AbortController } | undefined;
+  let previousState = meeting.getState();
+
+  function startUpload(upload: Upload): void {
+    running = { upload, abortController: new AbortController() };
+    const { signal } = running.abortController;
+    function reportChange(changes: Partial<Upload>): void {
+      if (!signal.aborted) {
+        store.dispatch(uploadChanged({ id: upload.id, changes }));
+      }
+    }
+    runUpload({ meeting, client, signal, reportChange }, upload).then(
+      () => reportChange({ status: 'shared' }),
+      (error: unknown) => {
+        const errorCode = error instanceof AppError ? error.code : 'internal_error';
+        // The server deletes a file that stays unshared for an hour, so the next attempt has to send it anew.
+        reportChange({ status: 'failed', errorCode, ...(errorCode === 'not_found' && { fileIds: [] }) });
+      },
+    );
+  }
+
+  function discardCurrentFile({ fileIds, fileIndex }: Upload): void {
+    const fileId = fileIds[fileIndex];
+    if (fileId) {
+      // The server removes an abandoned upload by itself too.
+      client.deleteUpload(fileId).catch(() => undefined);
+    }
+  }
+
+  function advanceQueue(): void {
+    const { uploads } = store.getState().share;
+    if (running) {
+      const upload = uploads.find(({ id }) => id === running?.upload.id);
+      if (upload && isUploadPending(upload)) {
+        running.upload = upload;
+        return;
+      }
+      running.abortController.abort();
+      if (!upload) {
+        discardCurrentFile(running.upload);
+      } else if (upload.status === 'failed') {
+        playHaptic('actionFailed');
+      }
+      running = undefined;
+    }
+    const nextUpload = uploads.find(({ status }) => status === 'queued');
+    if (nextUpload) {
+      startUpload(nextUpload);
+    }
+  }
+
+  function pauseUploadsWithoutDestination(): void {
+    const state = meeting.getState();
+    // The last one first, because pausing the running upload starts the next.
+    for (const upload of store.getState().share.uploads.filter(isUploadPending).reverse()) {
+      if (hasLostDestination(upload, previousState, state)) {
+        store.dispatch(uploadChanged({ id: upload.id, changes: { status: 'paused' } }));
+      }
+    }
+    previousState = state;
+  }
+
+  return [
+    store.subscribe(advanceQueue),
+    meeting.onStateChange(pauseUploadsWithoutDestination),
+    () => running?.abortController.abort(),
+  ];
+}

@@ -1,0 +1,54 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import type { FileSource, PickedFile } from '@/lib/files/adapters';
+
+const JPEG_QUALITY = 0.85;
+/** Matches the end of a MIME type or of a URI. Phones decode these formats and the server does not. */
+const CONVERTED_FORMATS = /[./](hei[cf]|avif|bmp|gif)$/i;
+
+interface Asset {
+  uri: string;
+  mimeType?: string;
+  name?: string | null;
+}
+
+const PICKERS: Record<FileSource, () => Promise<Asset[] | null | undefined>> = {
+  document: async () => (await getDocumentAsync({ type: ['application/pdf', 'image/*'] })).assets,
+  async library() {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      shouldDownloadFromNetwork: true,
+    });
+    return assets?.map((asset) => ({ ...asset, name: asset.fileName }));
+  },
+  // The photo is written only to the app's cache, never to the camera roll.
+  camera: async () => (await launchCameraAsync({ mediaTypes: 'images', quality: JPEG_QUALITY })).assets,
+};
+
+/** The result is upright. */
+async function convertToJpeg(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.renderAsync();
+  try {
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    image.release();
+    context.release();
+  }
+}
+
+export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
+  // One at a time, since a decoded photo takes about 50 MB.
+  for (const asset of (await PICKERS[source]()) ?? []) {
+    const needsConversion = CONVERTED_FORMATS.test(asset.mimeType ?? '') || CONVERTED_FORMATS.test(asset.uri);
+    // The server refuses a photo that could not be converted, without affecting those picked with it.
+    const uri = needsConversion ? await convertToJpeg(asset.uri).catch(() => asset.uri) : asset.uri;
+    files.push({ uri, name: asset.name ?? null, sizeBytes: new File(uri).size });
+  }
+  return files;
+}
