@@ -44,8 +44,8 @@ export class FakeSocketServer {
   }
 
   /** `route` is a method and a path, such as `GET /meetings`. */
-  setResponse(route, body, status = 200) {
-    this.responsesByRoute.set(route, { body, status });
+  setResponse(route, body, status = 200, headers = {}) {
+    this.responsesByRoute.set(route, { body, status, headers });
   }
 
   refuseRoute(route, status, code, details?) {
@@ -89,10 +89,10 @@ export class FakeSocketServer {
   private async answerRequest(request, response) {
     const route = `${request.method} ${request.url.split('?')[0]}`;
     this.httpRequests.push({ route, body: JSON.parse((await readText(request)) || 'null') });
-    const { status, body } = this.responsesByRoute.get(route) ?? {
+    const { status, body, headers } = this.responsesByRoute.get(route) ?? {
       status: 200,
       body: { items: [], nextCursor: null },
     };
-    response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+    response.writeHead(status, { 'content-type': 'application/json', ...headers }).end(JSON.stringify(body));
   }
 }

@@ -78,7 +78,8 @@ test('viewing, drawing and reading', async ({ openApp, server, language }) => {
   await captureScreen(app, 'share-viewer-screen');
 
   const photos = app.translate('files.photoTitle', { count: 2 });
-  const itemId = await shareFiles(server, host, await drawCtSlice(0), await drawCtSlice(1));
+  const slice = { ...(await drawCtSlice(0)), name: '' };
+  const itemId = await shareFiles(server, host, slice, slice);
   await host.sendCommand('stroke.add', {
     id: randomUUID(),
     itemId,
