@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
 import { App } from '@/app/App';
 import type { Adapters } from '@/lib/adapters';
 import { dismissOverlay } from '@/lib/dialogs';
@@ -83,6 +84,7 @@ class TestApp {
 export function setUpApp() {
   const app = new TestApp();
   const createServices = jest.spyOn(servicesModule, 'createServices');
+  const toggleToastVisibility = jest.spyOn(FlashMessage.prototype, 'toggleVisibility');
 
   beforeEach(async () => {
     await AsyncStorage.clear();
@@ -102,6 +104,11 @@ export function setUpApp() {
     createServices.mockClear();
     dismissOverlay();
     await app.server.stop();
+  });
+
+  // A toast's timer survives unmounting, and would throw during the next test file.
+  afterAll(() => {
+    toggleToastVisibility.mockImplementation(() => undefined);
   });
 
   return app;
