@@ -76,13 +76,15 @@ export function WaitingScreen(): ReactElement {
           <Divider />
           <DeviceSwitch device="camera" />
         </Card>
-        <Card hasRows>
-          <DetailRow label={t('join.number')} value={formatMeetingNumber(meeting.number)} />
-          <Divider />
-          <DetailRow label={t('join.startTime')} value={formatDayAndTime(meeting.startAt)} />
-          <Divider />
-          <DetailRow label={t('join.name')} value={displayName} />
-        </Card>
+        {!isShort && (
+          <Card hasRows>
+            <DetailRow label={t('join.number')} value={formatMeetingNumber(meeting.number)} />
+            <Divider />
+            <DetailRow label={t('join.startTime')} value={formatDayAndTime(meeting.startAt)} />
+            <Divider />
+            <DetailRow label={t('join.name')} value={displayName} />
+          </Card>
+        )}
       </FormBody>
     </Page>
   );
