@@ -23,6 +23,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    // NAME.ios.test.ts and NAME.android.test.ts run under their own platform only.
+    testPathIgnorePatterns: ['/node_modules/', `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/../../test/app/setup.ts'],

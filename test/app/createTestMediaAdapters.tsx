@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { MediaAdapters } from '@/lib/media/adapters';
+import type { CaptureAdapter, MediaAdapters } from '@/lib/media/adapters';
 import { LocalCapture } from '@/lib/media/capture/LocalCapture';
 import { MediaSession } from '@/lib/media/MediaSession';
 import { createTestTransport } from './createTestTransport';
@@ -8,7 +8,8 @@ function createEmptyStream() {
   return { getTracks: () => [], getVideoTracks: () => [] };
 }
 
-export function createTestMediaAdapters(): MediaAdapters {
+/** `capture` lets a test make a device fail. */
+export function createTestMediaAdapters(): MediaAdapters & { capture: CaptureAdapter } {
   const capture = {
     getUserMedia: async () => createEmptyStream(),
     captureScreen: async () => createEmptyStream(),
@@ -16,6 +17,7 @@ export function createTestMediaAdapters(): MediaAdapters {
     background: { setImage: jest.fn(), processCamera: async (stream) => stream, onFrame: () => jest.fn() },
   };
   return {
+    capture,
     createSession: (channel) => new MediaSession(new LocalCapture(capture), createTestTransport(channel)),
     requestPermission: jest.fn(async () => true),
     hasPermission: jest.fn(async () => true),

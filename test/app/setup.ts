@@ -18,9 +18,10 @@ jest.mock('expo-crypto', () => ({
   randomUUID: require('node:crypto').randomUUID,
 }));
 jest.mock('expo-audio', () => {
-  const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+  const mockPlayer = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
   return {
-    useAudioPlayer: () => player,
+    mockPlayer,
+    useAudioPlayer: () => mockPlayer,
     useAudioPlayerStatus: () => ({ playing: false }),
     setAudioModeAsync: jest.fn(),
     getRecordingPermissionsAsync: jest.fn(),

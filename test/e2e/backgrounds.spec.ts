@@ -33,7 +33,7 @@ test('an image added during the call replaces the room until it is removed', asy
   await expect.poll(() => readCornerColor(ownVideo)).toBe('red');
 
   await app.getButton('backgrounds.remove').click();
-  await app.tapDialogButton('backgrounds.remove');
+  await app.tapDialogButton('backgrounds.confirmRemove');
   await expect.poll(() => readCornerColor(ownVideo)).toBe('neutral');
 });
 

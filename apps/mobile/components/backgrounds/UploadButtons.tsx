@@ -37,7 +37,13 @@ export function RemoveImageButton({ imageUri }: { imageUri: string }): ReactElem
     showDialog({
       title: t('backgrounds.removeTitle'),
       message: t('backgrounds.removeMessage'),
-      actions: [{ label, variant: 'danger', onPress: () => removeBackground(services, imageUri) }],
+      actions: [
+        {
+          label: t('backgrounds.confirmRemove'),
+          variant: 'danger',
+          onPress: () => removeBackground(services, imageUri),
+        },
+      ],
     });
   }
 

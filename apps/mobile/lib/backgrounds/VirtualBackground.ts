@@ -1,7 +1,6 @@
 import { Asset } from 'expo-asset';
 import pLimit from 'p-limit';
 import { shallowEqual } from 'react-redux';
-import type { Unsubscribe } from '../ValueStore';
 import type { BackgroundAdapter } from './adapters';
 import { SlowFrameDetector } from './SlowFrameDetector';
 
@@ -20,10 +19,9 @@ async function resolveImageUri(source: ImageSource): Promise<string> {
 
 /** Keeps the device's frame processor on the chosen effect, and reports when it cannot keep up. */
 export class VirtualBackground {
-  effect: BackgroundEffect | null = null;
+  private effect: BackgroundEffect | null = null;
   // An image that is slow to load must not replace one that was chosen after it.
   private readonly loadQueue = pLimit(1);
-  private unsubscribeFromFrames: Unsubscribe | undefined;
 
   constructor(
     private readonly adapter: BackgroundAdapter,
@@ -36,7 +34,6 @@ export class VirtualBackground {
     }
     this.effect = effect;
     if (!effect) {
-      this.unsubscribeFromFrames?.();
       return;
     }
     this.loadQueue(() => this.loadEffect(effect)).catch(() => {
@@ -46,16 +43,15 @@ export class VirtualBackground {
     });
   }
 
-  /** Resolves to `null` if the effect has been cleared, or if processing fails to start. */
-  async processCamera(cameraStream: MediaStream): Promise<MediaStream | null> {
-    if (!this.effect) {
-      return null;
-    }
-    this.monitorFrames();
+  /** Resolves to `null` if processing does not start. That is no failure once `signal` has aborted. */
+  async processCamera(cameraStream: MediaStream, signal: AbortSignal): Promise<MediaStream | null> {
+    this.monitorFrames(signal);
     try {
-      return await this.adapter.processCamera(cameraStream);
+      return await this.adapter.processCamera(cameraStream, signal);
     } catch {
-      this.reportFailure('failed');
+      if (!signal.aborted) {
+        this.onFailure('failed');
+      }
       return null;
     }
   }
@@ -64,21 +60,15 @@ export class VirtualBackground {
     await this.adapter.setImage(effect.kind === 'image' ? await resolveImageUri(effect.source) : null);
   }
 
-  private monitorFrames(): void {
+  private monitorFrames(signal: AbortSignal): void {
     const detector = new SlowFrameDetector();
-    this.unsubscribeFromFrames?.();
-    this.unsubscribeFromFrames = this.adapter.onFrame((report) => {
+    const unsubscribe = this.adapter.onFrame((report) => {
       if (report.hasFailed) {
-        this.reportFailure('failed');
+        this.onFailure('failed');
       } else if (detector.recordFrame(report, Date.now())) {
-        this.reportFailure('tooSlow');
+        this.onFailure('tooSlow');
       }
     });
-  }
-
-  private reportFailure(failure: BackgroundFailure): void {
-    if (this.effect) {
-      this.onFailure(failure);
-    }
+    signal.addEventListener('abort', unsubscribe);
   }
 }

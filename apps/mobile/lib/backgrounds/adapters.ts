@@ -14,8 +14,9 @@ export interface BackgroundAdapter {
   setImage: (imageUri: string | null) => Promise<void>;
   /**
    * Resolves to a stream that holds only processed frames, and whose `stopCapture` also closes `cameraStream`.
+   * It may reject once `signal` aborts.
    */
-  processCamera: (cameraStream: MediaStream) => Promise<MediaStream>;
+  processCamera: (cameraStream: MediaStream, signal: AbortSignal) => Promise<MediaStream>;
   onFrame: (listener: (report: FrameReport) => void) => Unsubscribe;
 }
 

@@ -13,6 +13,7 @@ export const backgroundMessages = defineMessages({
   upload: { en: 'My image %{number}', zh: '我的图片 %{number}' },
   add: { en: 'Add image', zh: '添加图片' },
   remove: { en: 'Remove image', zh: '移除图片' },
+  confirmRemove: { en: 'Remove', zh: '移除' },
   removeTitle: { en: 'Remove this background?', zh: '移除这张背景图片？' },
   removeMessage: {
     en: 'Your background changes to blur. The original stays in your photo library.',
@@ -20,7 +21,7 @@ export const backgroundMessages = defineMessages({
   },
   rearCameraNote: {
     en: 'Backgrounds are off on the rear camera, so that nothing you show is hidden.',
-    zh: '后置摄像头不使用虚拟背景，以免遮挡需要展示的部位。',
+    zh: '后置摄像头不使用虚拟背景，以免遮挡拍摄内容。',
   },
   tooSlow: {
     en: 'This device is too slow for a virtual background, so it has been turned off.',

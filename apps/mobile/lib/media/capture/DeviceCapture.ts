@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import { shallowEqual } from 'react-redux';
 
-interface DeviceDriver<Request> {
-  /** Rejects, or resolves to `null`, if the device does not open. */
-  openStream: (request: Request) => Promise<MediaStream | null>;
+export interface DeviceDriver<Request> {
+  /** Rejects, or resolves to `null`, if the device does not open. `signal` aborts when `request` is replaced. */
+  openStream: (request: Request, signal: AbortSignal) => Promise<MediaStream | null>;
   closeStream: (stream: MediaStream) => void;
   onStreamChange: () => void;
   onFailure: () => void;
@@ -13,6 +13,7 @@ interface DeviceDriver<Request> {
 export class DeviceCapture<Request extends object> {
   stream: MediaStream | null = null;
   private request: Request | null = null;
+  private abortController = new AbortController();
   // A phone cannot open a camera while another is open or opening.
   private readonly queue = pLimit(1);
 
@@ -28,9 +29,12 @@ export class DeviceCapture<Request extends object> {
       return;
     }
     this.request = request;
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    const { signal } = this.abortController;
     this.closeStream();
     if (request) {
-      void this.queue(() => this.openStream(request));
+      void this.queue(() => this.openStream(request, signal));
     }
   }
 
@@ -43,12 +47,12 @@ export class DeviceCapture<Request extends object> {
     }
   }
 
-  private async openStream(request: Request): Promise<void> {
-    if (request !== this.request) {
+  private async openStream(request: Request, signal: AbortSignal): Promise<void> {
+    if (signal.aborted) {
       return;
     }
-    const stream = await this.driver.openStream(request).catch(() => null);
-    const isCurrent = request === this.request;
+    const stream = await this.driver.openStream(request, signal).catch(() => null);
+    const isCurrent = !signal.aborted;
     if (stream && isCurrent) {
       this.stream = stream;
       this.driver.onStreamChange();

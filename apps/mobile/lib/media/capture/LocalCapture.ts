@@ -9,7 +9,7 @@ import {
 import { ValueStore } from '../../ValueStore';
 import type { CameraFacing, CaptureAdapter, DeviceKind } from '../adapters';
 import { allowsBackground, buildCameraConstraints, buildMicrophoneConstraints } from './constraints';
-import { DeviceCapture } from './DeviceCapture';
+import { DeviceCapture, type DeviceDriver } from './DeviceCapture';
 import { ScreenCapture } from './ScreenCapture';
 
 /** What may be sent. A muted microphone is `null` here. */
@@ -62,7 +62,7 @@ export class LocalCapture extends EventEmitter<{
     this.microphone = this.createDeviceCapture('microphone', ({ originalAudio }) =>
       adapter.getUserMedia(buildMicrophoneConstraints(originalAudio)),
     );
-    this.camera = this.createDeviceCapture('camera', (request) => this.openCamera(request));
+    this.camera = this.createDeviceCapture('camera', (request, signal) => this.openCamera(request, signal));
     this.screen = new ScreenCapture(adapter, () => this.publishStreams());
     this.background = new VirtualBackground(adapter.background, (failure) => {
       this.emit('backgroundFailed', failure);
@@ -118,12 +118,15 @@ export class LocalCapture extends EventEmitter<{
     return { facing: cameraFacing, isProcessed: hasBackground && allowsBackground(cameraFacing) };
   }
 
-  private async openCamera({ facing, isProcessed }: CameraRequest): Promise<MediaStream | null> {
+  private async openCamera(
+    { facing, isProcessed }: CameraRequest,
+    signal: AbortSignal,
+  ): Promise<MediaStream | null> {
     const cameraStream = await this.adapter.getUserMedia(buildCameraConstraints(facing));
-    if (!isProcessed) {
+    if (!isProcessed || signal.aborted) {
       return cameraStream;
     }
-    const processedStream = await this.background.processCamera(cameraStream);
+    const processedStream = await this.background.processCamera(cameraStream, signal);
     if (!processedStream) {
       this.adapter.stopCapture(cameraStream);
     }
@@ -132,7 +135,7 @@ export class LocalCapture extends EventEmitter<{
 
   private createDeviceCapture<Request extends object>(
     device: DeviceKind,
-    openStream: (request: Request) => Promise<MediaStream | null>,
+    openStream: DeviceDriver<Request>['openStream'],
   ): DeviceCapture<Request> {
     return new DeviceCapture({
       openStream,
