@@ -41,6 +41,7 @@ test("a host's pins, spotlight and edit-layout mode", async ({ openApp, server, 
   await app.tapToolbarButton('call.more');
   await app.getButton('hostControls.title').click();
   await app.getButton('layout.clearSpotlight').scrollIntoViewIfNeeded();
+  await app.getText('layout.deployed').waitFor({ state: 'hidden' });
   await captureScreen(app, 'layout-deployed');
 });
 

@@ -21,7 +21,8 @@ it.each([
   [4, 'a sideways phone', [4]],
   [5, 'an upright tablet', [2, 3]],
   [3, 'a sideways tablet', [3]],
-  [9, 'a sideways tablet', [3, 3, 3]],
+  [9, 'an upright tablet', [3, 3, 3]],
+  [9, 'a sideways tablet', [4, 5]],
 ])('lays out %i tiles on %s in rows of %j', (tileCount, areaName, expectedRowLengths) => {
   const rows = groupByKey(layOut(tileCount, AREAS[areaName]), ({ frame }) => String(frame.top));
 

@@ -22,15 +22,16 @@ function getDistortion(tileCount: number, rowCount: number, { width, height }: S
   return Math.max(...aspectRatios.map((ratio) => Math.abs(Math.log(ratio / TARGET_ASPECT_RATIO))));
 }
 
-/** The row count that crops the video least. A tablet's full page is always three by three. */
+/** The row count that crops the video least. In an upright area, two tiles are always stacked. */
 function getRowCount(tileCount: number, area: Size): number {
-  if (tileCount === TABLET_PAGE_SIZE) {
-    return Math.sqrt(TABLET_PAGE_SIZE);
+  let rowCount = area.height >= area.width ? Math.min(tileCount, 2) : 1;
+  while (
+    rowCount < tileCount &&
+    getDistortion(tileCount, rowCount + 1, area) < getDistortion(tileCount, rowCount, area)
+  ) {
+    rowCount += 1;
   }
-  const distortions = Array.from({ length: tileCount }, (_, index) =>
-    getDistortion(tileCount, index + 1, area),
-  );
-  return distortions.indexOf(Math.min(...distortions)) + 1;
+  return rowCount;
 }
 
 /** Fills the area with no empty cell. When rows differ, the upper ones hold fewer and wider tiles. */
