@@ -6,6 +6,7 @@ import { language } from '@/lib/i18n';
 import { browserAdapters } from './browserAdapters';
 import { loadPreviewFont } from './font';
 import './preview.css';
+import './touchClicks';
 import { previewSettings } from './settings';
 
 document.documentElement.lang = language === 'zh' ? 'zh-Hans' : 'en';
