@@ -34,10 +34,17 @@ class TestApp {
     await screen.findByRole('button', { name: 'Join a meeting' });
   }
 
+  /** Stops the app as the system would: its socket closes, and it does not leave its meeting. */
+  async kill() {
+    screen.unmount();
+    const { activeMeeting } = await servicesModule.createServices.mock.results.at(-1).value;
+    activeMeeting.getValue()?.socket.disconnect();
+  }
+
   async restart() {
     // redux-persist writes on a timer.
     await act(() => sleep(50));
-    screen.unmount();
+    await this.kill();
     await this.launch();
   }
 

@@ -68,3 +68,25 @@ test('Chat', async ({ openApp, server, language }) => {
   await app.page.getByRole('button', { name: texts.unsent }).click();
   await captureScreen(app, 'chat-menu');
 });
+
+test('Chat with a long history', async ({ openApp, server, language }) => {
+  const { meeting, host } = await startSampleMeeting(server, language);
+  const app = await openApp();
+  await app.joinCall(meeting, SAMPLE_DATA[language].guestName);
+  for (let index = 1; index <= 70; index += 1) {
+    await sendChat(host, `${index}. ${SAMPLE_TEXTS[language].question}`);
+  }
+  // After a restart the app has only the latest page.
+  await app.page.reload();
+  await app.getButton('connection.returnAction').click();
+  await app.toolbar.waitFor();
+  await captureScreen(app, 'chat-unread');
+
+  await app.tapToolbarButton('chat.title');
+  await app.page.getByText(/^66\. /).hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, -1500);
+    await expect(app.page.getByText(/^1\. /)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
+  await captureScreen(app, 'chat-history', ['phone', 'smallPhone']);
+});

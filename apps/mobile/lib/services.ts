@@ -2,6 +2,7 @@ import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { createStore, restoreStore, type AppStore } from '@/store/store';
 import { AccountSession } from './account/AccountSession';
 import type { Adapters } from './adapters';
+import { deleteAbandonedMessages } from './chat/queue';
 import { ParticipationStorage } from './connection/ParticipationStorage';
 import type { ActiveMeeting } from './meeting/ActiveMeeting';
 import { navigationRef } from './navigation';
@@ -45,5 +46,6 @@ export async function createServices(adapters: Adapters): Promise<AppServices> {
     account.restoreSession(),
     participationStorage.restoreParticipation(),
   ]);
+  deleteAbandonedMessages(store);
   return { adapters, store, queryClient, account, activeMeeting, participationStorage };
 }

@@ -21,6 +21,7 @@ export interface QueuedMessage {
 
 interface ChatSliceState {
   meetingId: string | null;
+  participantId: string | null;
   queue: QueuedMessage[];
   /** The `sentAt` of the newest message read, by the key from `getRoomKey`. */
   lastReadAtByRoom: Record<string, string>;
@@ -31,6 +32,7 @@ interface ChatSliceState {
 
 const initialState: ChatSliceState = {
   meetingId: null,
+  participantId: null,
   queue: [],
   lastReadAtByRoom: {},
   draft: '',
@@ -76,9 +78,17 @@ const chatSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(meetingOpened, (state, { payload: { meetingId } }) =>
-        meetingId === state.meetingId ? state : { ...initialState, meetingId },
-      )
+      .addCase(meetingOpened, (state, { payload: { meetingId, participantId } }) => {
+        if (meetingId !== state.meetingId) {
+          return { ...initialState, meetingId, participantId };
+        }
+        // Someone else may be joining from this device, and must not become the sender unasked.
+        if (participantId !== state.participantId) {
+          state.participantId = participantId;
+          state.queue.forEach((message) => (message.failureCode = 'unauthorized'));
+        }
+        return state;
+      })
       // An expired token takes the user to Join, from where they return to the same meeting.
       .addCase(meetingClosed, (state, { payload: { reason } }) =>
         reason === 'expired' ? state : initialState,
@@ -94,4 +104,9 @@ export const {
   messageDequeued,
   messagesRead,
 } = chatSlice.actions;
-export const chatReducer = persistSlice(chatSlice, ['meetingId', 'queue', 'lastReadAtByRoom']);
+export const chatReducer = persistSlice(chatSlice, [
+  'meetingId',
+  'participantId',
+  'queue',
+  'lastReadAtByRoom',
+]);

@@ -17,7 +17,7 @@ const TEXT: Record<Language, InvitationText> = {
   en: ENGLISH_TEXT,
   zh: {
     title: '邀请您参加远程会诊',
-    introduction: '请在手机或平板上使用杏林会诊入会，无需注册账号。',
+    introduction: '请用手机或平板上的杏林会诊入会，无需账号。',
     number: '会议号',
     openApp: '打开杏林会诊',
     weChatHint: '微信内无法打开其他应用。请点击右上角“···”，选择在浏览器中打开。',

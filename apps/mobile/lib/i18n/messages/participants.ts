@@ -43,7 +43,7 @@ export const participantMessages = defineMessages({
   removeTitle: { en: 'Remove %{name}?', zh: '将%{name}移出会议？' },
   removeMessage: {
     en: 'They leave at once and cannot join this meeting again from that device.',
-    zh: '对方将立即退出，且无法再用该设备加入本会议。',
+    zh: '对方将立即退出，且该设备无法再次入会。',
   },
   mute: { en: 'Mute', zh: '静音' },
   muteAll: { en: 'Mute all', zh: '全体静音' },
