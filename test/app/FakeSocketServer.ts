@@ -61,6 +61,10 @@ export class FakeSocketServer {
     this.io.emit(name, payload);
   }
 
+  sendSignal(name, payload) {
+    this.io.emit(name, payload);
+  }
+
   dropConnections() {
     this.io.disconnectSockets(true);
   }

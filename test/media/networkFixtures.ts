@@ -1,13 +1,15 @@
 import { ClientNetwork } from '../../dev/network/ClientNetwork';
 import { AppPage, type AppOptions } from '../browser/AppPage';
 import { getLaunchOptions } from '../browser/chromium';
-import { test as base, expect, expectAudio, expectVideo } from './fixtures';
+import { test as base, expect, expectAudio, expectVideo, startHostCall } from './fixtures';
 import { observePeerConnections } from './mediaStats';
 
 interface NetworkFixtures {
   network: ClientNetwork;
   /** Launches the app behind `network`. */
   openRemoteApp: (options?: Partial<AppOptions>) => Promise<AppPage>;
+  /** A call between Dr Chen Wei on the server's network and Dr Lin behind `network`. */
+  remoteCall: { host: AppPage; guest: AppPage };
 }
 
 export const test = base.extend<NetworkFixtures>({
@@ -29,8 +31,20 @@ export const test = base.extend<NetworkFixtures>({
     });
     expect(apps.flatMap((app) => app.uncaughtErrors)).toEqual([]);
   },
+
+  remoteCall: async ({ openApp, openRemoteApp, server }, use) => {
+    const [{ meeting, host }, guest] = await Promise.all([
+      startHostCall({ openApp, server }),
+      openRemoteApp(),
+    ]);
+    await guest.joinCall(meeting);
+    await Promise.all([expectVideo(host), expectVideo(guest)]);
+    await use({ host, guest });
+  },
 });
 
 export async function expectAudioAndVideo(...apps: AppPage[]) {
+  // The first check can be satisfied by media that was buffered before a fault.
+  await Promise.all(apps.map(expectVideo));
   await Promise.all(apps.flatMap((app) => [expectAudio(app), expectVideo(app)]));
 }

@@ -16,7 +16,7 @@ export interface RequestOptions {
 
 /** The real server on a database and a data directory of its own. */
 export class TestServer {
-  private running: RunningServer;
+  private running!: RunningServer;
 
   private constructor(readonly options: DevServerOptions) {}
 

@@ -17,10 +17,17 @@ export function useCameraStream(participantId: string, tileSize: number | null):
       connection.linkStatusesByParticipantId[participantId] === 'cameraPaused' ||
       connection.mediaHealth.pausedCameraIds.includes(participantId),
   );
+  const hasWeakLink = useAppSelector(
+    ({ connection }) =>
+      connection.linkStatusesByParticipantId[participantId] === 'weak' ||
+      connection.mediaHealth.quality !== 'good',
+  );
   useEffect(
     () =>
-      isSelf || size === null ? undefined : media.transport.registerTile({ participantId, size, isSpeaker }),
-    [media, participantId, isSelf, size, isSpeaker],
+      isSelf || size === null
+        ? undefined
+        : media.transport.registerTile({ participantId, size, isSpeaker, hasWeakLink }),
+    [media, participantId, isSelf, size, isSpeaker, hasWeakLink],
   );
   return size === null ? null : (localStream ?? (isPaused ? null : remoteStream));
 }

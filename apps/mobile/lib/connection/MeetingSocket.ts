@@ -64,6 +64,10 @@ export class MeetingSocket {
     return this.socket?.id;
   }
 
+  private get isAuthenticating(): boolean {
+    return this.socket !== undefined && !this.hasSnapshot;
+  }
+
   /** The server's clock, which deadlines refer to. The phone's own clock may be wrong. */
   getServerTimeMs = (): number => Date.now() + this.clockOffsetMs;
 
@@ -72,16 +76,17 @@ export class MeetingSocket {
     this.closeSocket();
     this.times.silentSinceMs = Date.now();
     this.heartbeatTimer ??= setInterval(() => this.checkLiveness(), HEARTBEAT_INTERVAL_MS);
-    this.retryImmediately();
+    this.connector.restartAttempts();
     if (this.status.getValue() !== 'connecting') {
       this.startReconnecting();
     }
   }
 
-  /** Skips the backoff. A stalled socket stays open until another has opened. */
+  /** Skips the backoff, if reconnecting. A stalled socket stays open until another has opened. */
   retryImmediately(): void {
-    this.connector.cancelAttempts();
-    this.connector.scheduleAttempt();
+    if (this.status.getValue() === 'reconnecting' && !this.isAuthenticating) {
+      this.connector.restartAttempts();
+    }
   }
 
   disconnect(): void {
@@ -171,7 +176,7 @@ export class MeetingSocket {
   }
 
   private closeSocket(): void {
-    this.hasAbandonedAuthentication ||= this.socket !== undefined && !this.hasSnapshot;
+    this.hasAbandonedAuthentication ||= this.isAuthenticating;
     this.socket?.off().offAny().disconnect();
     this.socket = undefined;
     this.hasSnapshot = false;
@@ -241,8 +246,7 @@ export class MeetingSocket {
   }
 
   private startReconnecting(): void {
-    const isAuthenticating = this.socket !== undefined && !this.hasSnapshot;
-    if (!isAuthenticating) {
+    if (!this.isAuthenticating) {
       this.connector.scheduleAttempt();
     }
     this.times.reconnectingSinceMs ??= Date.now();

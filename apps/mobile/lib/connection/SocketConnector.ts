@@ -2,6 +2,12 @@ import type { SocketAuth } from '@xinglin/protocol';
 import { io, type Socket } from 'socket.io-client';
 import { CONNECT_TIMEOUT_MS, getRetryDelayMs } from './retryPolicy';
 
+/** Engine.IO leaves a WebSocket that is still opening to finish, and later attempts can queue behind it. */
+function abortSocket(socket: Socket): void {
+  socket.disconnect();
+  socket.io.engine.transport.close();
+}
+
 /**
  * Opens a WebSocket to the server, retrying with backoff. It does not authenticate, so an attempt leaves the
  * participant's current socket untouched.
@@ -31,10 +37,17 @@ export class SocketConnector {
     }
   }
 
+  restartAttempts(): void {
+    this.cancelAttempts();
+    this.openSocket();
+  }
+
   /** Also resets the backoff. */
   cancelAttempts(): void {
     clearTimeout(this.retryTimer);
-    this.pendingSocket?.disconnect();
+    if (this.pendingSocket) {
+      abortSocket(this.pendingSocket);
+    }
     this.retryTimer = undefined;
     this.pendingSocket = undefined;
     this.attemptCount = 0;
@@ -56,7 +69,7 @@ export class SocketConnector {
     socket.io.open((error) => {
       this.pendingSocket = undefined;
       if (error) {
-        socket.disconnect();
+        abortSocket(socket);
         this.scheduleAttempt();
       } else {
         this.onOpen(socket);

@@ -12,12 +12,6 @@ export function watchNetwork({ socket, media }: ActiveMeeting): Unsubscribe[] {
   let networkId: string | undefined;
   let isOffline = false;
 
-  function retryIfReconnecting(): void {
-    if (socket.status.getValue() === 'reconnecting') {
-      socket.retryImmediately();
-    }
-  }
-
   // Android also reports each change of signal strength.
   function handleNetworkState(state: NetInfoState): void {
     const wasOffline = isOffline;
@@ -31,13 +25,13 @@ export function watchNetwork({ socket, media }: ActiveMeeting): Unsubscribe[] {
       socket.connect();
       media.transport.restartIce();
     } else if (wasOffline) {
-      retryIfReconnecting();
+      socket.retryImmediately();
     }
   }
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {
-      retryIfReconnecting();
+      socket.retryImmediately();
     }
   });
   return [NetInfo.addEventListener(handleNetworkState), () => appStateSubscription.remove()];

@@ -20,6 +20,7 @@ export interface Subscription {
   participantId: string;
   source: MediaSource;
   spatialLayer: number;
+  minPlayoutDelayMs?: number;
 }
 
 /** What the media server should be doing for one participant. */

@@ -2,13 +2,16 @@ import { describe, expect, it } from 'vitest';
 import { buildMeetingState, buildParticipant } from '../../../../test/support/builders';
 import { planMedia } from './plan';
 
-function planFor(participants, { sessionRoomId = null, videoDemand = [], ...stateFields } = {}) {
+function planFor(
+  participants,
+  { sessionRoomId = null, videoDemand = [], isScreenPaused = false, ...stateFields } = {},
+) {
   const state = buildMeetingState({
     selfId: 'a',
     participants: participants.map(buildParticipant),
     ...stateFields,
   });
-  return planMedia({ state, sessionRoomId, videoDemand, dataDirectory: '/data' });
+  return planMedia({ state, sessionRoomId, videoDemand, isScreenPaused, dataDirectory: '/data' });
 }
 
 function listSubscriptions(plan) {
@@ -22,6 +25,14 @@ describe('planMedia', () => {
 
   it('blocks the microphone of a muted participant', () => {
     expect(planFor([{ id: 'a', audioMuted: true }]).allowedSources).toEqual(['camera']);
+  });
+
+  it('leaves out a shared screen that the viewer has paused', () => {
+    const share = { presenterId: 'b', activeItemId: 'item', items: [{ id: 'item', kind: 'screen' }] };
+
+    const plan = planFor([{ id: 'a' }, { id: 'b' }], { share, isScreenPaused: true });
+
+    expect(listSubscriptions(plan)).toEqual(['b:microphone']);
   });
 
   it('subscribes to the cameras in the demand and no others', () => {

@@ -65,8 +65,9 @@ function getDownlinkLossRatio(
   const ratios = entries
     .filter((entry) => entry.type === 'inbound-rtp' && entry.kind === kind)
     .flatMap((entry) => {
-      const lostCount = getIncrease(entry, previous, 'packetsLost');
       const repairedCount = getIncrease(entry, previous, 'retransmittedPacketsReceived');
+      // Whether `packetsLost` includes repaired packets depends on the version of WebRTC.
+      const lostCount = Math.max(getIncrease(entry, previous, 'packetsLost'), repairedCount);
       const expectedCount = lostCount + getIncrease(entry, previous, 'packetsReceived') - repairedCount;
       return expectedCount >= MIN_PACKET_COUNT ? [lostCount / expectedCount] : [];
     });

@@ -14,6 +14,8 @@ export interface VisibleTile {
   size: number;
   /** The active speaker's video is the last to be given up. */
   isSpeaker: boolean;
+  /** Whether the sender's link or the viewer's is degraded. */
+  hasWeakLink: boolean;
 }
 
 /** `poor` means that some video is paused, and `unavailable` that media cannot connect. */

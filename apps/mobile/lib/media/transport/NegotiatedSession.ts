@@ -14,6 +14,8 @@ export class NegotiatedSession {
   connectionId: string | undefined;
   needsIceRestart = false;
   hasConnected = false;
+  hasRequestedOpen = false;
+  private readonly initialOffer: Promise<string>;
   private negotiatedAtMs = Date.now();
   private iceRestartCount = 0;
   private needsKeyframes = false;
@@ -25,6 +27,9 @@ export class NegotiatedSession {
     private readonly onRemoteStreams: (streams: RemoteStreams) => void,
   ) {
     this.connections = new PeerConnections(webRtc, () => this.trackConnectivity());
+    this.initialOffer = this.connections.createOffer(false);
+    // `open` reports a failure, but is not called for a session that is discarded first.
+    this.initialOffer.catch(() => undefined);
   }
 
   get recoveryInput(): RecoveryInput {
@@ -33,7 +38,8 @@ export class NegotiatedSession {
   }
 
   async open(originalAudio: boolean): Promise<void> {
-    const offerSdp = await this.connections.createOffer(false);
+    this.hasRequestedOpen = true;
+    const offerSdp = await this.initialOffer;
     const negotiation = await this.socket.sendRequest('media.open', { offerSdp });
     await this.applyNegotiation(negotiation, offerSdp, originalAudio);
   }
@@ -61,7 +67,7 @@ export class NegotiatedSession {
     ]);
   }
 
-  /** Requests keyframes after an interruption, which a decoder would do only after 3 s. */
+  /** When an interruption ends, requests keyframes and tells the socket that the link is back. */
   trackConnectivity(): void {
     if (this.connections.connectivity !== 'connected') {
       this.needsKeyframes = this.hasConnected;
@@ -73,6 +79,7 @@ export class NegotiatedSession {
       this.needsKeyframes = false;
       // Resuming the session on a new socket requests them too.
       this.socket.sendRequest('media.requestKeyframes', {}).catch(() => undefined);
+      this.socket.retryImmediately();
     }
   }
 

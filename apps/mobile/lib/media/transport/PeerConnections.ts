@@ -1,6 +1,7 @@
 import { MEDIA_SOURCES, type IceServer, type MediaSource, type SubscriberOffer } from '@xinglin/protocol';
 import type { WebRtcAdapter } from '../adapters';
 import type { LocalStreams } from '../capture/LocalCapture';
+import { makeOffererDtlsClient, resumeConnectivityChecks } from './iceLite';
 import type { StatsEntry, StatsReading } from './LinkSampler';
 import type { RemoteStreams } from './MediaTransport';
 import { configureOpus } from './opusSdp';
@@ -34,8 +35,15 @@ export class PeerConnections {
       subscriber: webRtc.createPeerConnection(CONFIGURATION),
     };
     this.senders = new Map(MEDIA_SOURCES.map((source) => [source, this.addSender(source)]));
-    this.publisher.addEventListener('connectionstatechange', onStateChange);
-    this.subscriber.addEventListener('connectionstatechange', onStateChange);
+    for (const connection of Object.values(this.connections)) {
+      connection.addEventListener('connectionstatechange', () => {
+        if (connection.connectionState === 'failed' && !this.isClosed) {
+          // If this fails, the ICE restart that follows the socket's return still recovers the session.
+          resumeConnectivityChecks(connection).catch(() => undefined);
+        }
+        onStateChange();
+      });
+    }
   }
 
   get connectivity(): Connectivity {
@@ -84,7 +92,10 @@ export class PeerConnections {
   }
 
   async createAnswer(offer: SubscriberOffer): Promise<string> {
-    await this.subscriber.setRemoteDescription({ type: 'offer', sdp: configureOpus(offer.sdp) });
+    await this.subscriber.setRemoteDescription({
+      type: 'offer',
+      sdp: makeOffererDtlsClient(configureOpus(offer.sdp)),
+    });
     const { sdp = '' } = await this.subscriber.createAnswer();
     return configureOpus(sdp);
   }
@@ -109,6 +120,18 @@ export class PeerConnections {
       }
     });
     await Promise.all(replacements);
+  }
+
+  async setUpperLayersActive(isActive: boolean): Promise<void> {
+    this.assertOpen();
+    const sender = this.senders.get('camera');
+    const parameters = sender?.getParameters();
+    const changedEncodings = parameters?.encodings.slice(1).filter(({ active }) => active !== isActive);
+    if (parameters && changedEncodings?.length) {
+      // The phone's binding loses an encoding's fields if it is copied.
+      changedEncodings.forEach((encoding) => (encoding.active = isActive));
+      await sender?.setParameters(parameters);
+    }
   }
 
   async readStats(): Promise<StatsReading> {

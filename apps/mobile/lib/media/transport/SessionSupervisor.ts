@@ -27,6 +27,8 @@ export class SessionSupervisor {
     private readonly channel: MeetingChannel,
   ) {
     const { socket } = channel;
+    // The first offer is prepared while the socket connects.
+    this.session = this.createSession();
     this.subscriptions = [
       socket.status.subscribe(() => this.followSocketStatus()),
       channel.onStateChange(() => this.followRoomMove()),
@@ -154,12 +156,18 @@ export class SessionSupervisor {
     });
   }
 
-  private openSession(): Promise<void> {
+  private createSession(): NegotiatedSession {
     const { roomId } = selectSelf(this.channel.getState());
-    this.session?.connections.close();
-    this.session = new NegotiatedSession(this.webRtc, this.channel.socket, roomId, (streams) =>
+    return new NegotiatedSession(this.webRtc, this.channel.socket, roomId, (streams) =>
       this.remoteStreams.setValue(streams),
     );
+  }
+
+  private openSession(): Promise<void> {
+    if (!this.session || this.session.hasRequestedOpen) {
+      this.session?.connections.close();
+      this.session = this.createSession();
+    }
     this.sendStreams(this.localStreams);
     return this.session.open(this.originalAudio);
   }

@@ -15,7 +15,7 @@ import {
 import { UNAVAILABLE_NOTICE_DELAY_MS } from './recoveryPolicy';
 import { SessionSupervisor } from './SessionSupervisor';
 import { trackSpeakers } from './trackSpeakers';
-import { adaptUplink, INITIAL_UPLINK_STATE } from './uplinkPolicy';
+import { adaptUplink, INITIAL_UPLINK_STATE, shouldSendUpperLayers } from './uplinkPolicy';
 import { hasPausedVideo } from './videoAllocation';
 import { VideoDemandReporter } from './VideoDemandReporter';
 
@@ -33,6 +33,7 @@ export class WebRtcTransport implements MediaTransport {
   private sampler = new LinkSampler();
   private recentSamples: LinkSample[] = [];
   private uplink = INITIAL_UPLINK_STATE;
+  private sendsUpperLayers = true;
   private localStreams = EMPTY_LOCAL_STREAMS;
   private unconnectedSinceMs: number | null = null;
   private wasAdmitted = false;
@@ -85,12 +86,12 @@ export class WebRtcTransport implements MediaTransport {
     const isFailing = !isConnected && this.channel.socket.isConnected;
     this.unconnectedSinceMs = isFailing ? (this.unconnectedSinceMs ?? Date.now()) : null;
     this.publishHealth();
-    void this.sampleLink();
+    // The session can close while it is sampled. The next sample then applies to its successor.
+    this.sampleLink().catch(() => undefined);
   }
 
   private async sampleLink(): Promise<void> {
-    // The session can close while its statistics are read.
-    const reading = await this.supervisor.connections?.readStats().catch(() => undefined);
+    const reading = await this.supervisor.connections?.readStats();
     const sample = reading && this.sampler.addReading(reading);
     if (sample && this.wasAdmitted) {
       const { microphone, camera } = this.localStreams;
@@ -99,6 +100,8 @@ export class WebRtcTransport implements MediaTransport {
       this.demandReporter.addSample(sample);
       this.sendStreams(this.localStreams);
       this.publishHealth();
+      this.sendsUpperLayers = shouldSendUpperLayers(this.sendsUpperLayers, this.recentSamples);
+      await this.supervisor.connections?.setUpperLayersActive(this.sendsUpperLayers);
     }
     this.wasAdmitted = selectSelf(this.channel.getState()).state === 'admitted';
   }

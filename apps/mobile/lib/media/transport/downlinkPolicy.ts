@@ -10,7 +10,8 @@ import { classifyLink, getNextHoldMs, INITIAL_HOLD_MS, PROBE_FAILURE_WINDOW_MS }
 // Samples taken this soon after a decrease still hold the loss that caused it.
 const SETTLING_MS = 1500;
 const PROBE_INTERVAL_MS = 4000;
-const OVERLOADED_SAMPLES_BEFORE_PAUSE = 2;
+const MIN_OVERLOADED_SAMPLE_COUNT = 2;
+const MAX_OVERLOADED_SAMPLE_COUNT = 5;
 const USABLE_THROUGHPUT_RATIO = 0.9;
 
 export interface DownlinkState extends DownlinkLimit {
@@ -20,7 +21,8 @@ export interface DownlinkState extends DownlinkLimit {
   stableSinceMs: number;
   /** How long the link must be stable after a decrease before the budget rises. */
   holdMs: number;
-  overloadedSampleCount: number;
+  /** The throughput of each of the latest consecutive overloaded samples. */
+  overloadedKbps: number[];
 }
 
 export const INITIAL_DOWNLINK_STATE: DownlinkState = {
@@ -30,13 +32,20 @@ export const INITIAL_DOWNLINK_STATE: DownlinkState = {
   isProbing: false,
   stableSinceMs: -Infinity,
   holdMs: INITIAL_HOLD_MS,
-  overloadedSampleCount: 0,
+  overloadedKbps: [],
 };
+
+/** Retransmissions of a higher layer overload the link for a few seconds, even if the current one fits. */
+function mustPauseVideo({ overloadedKbps }: DownlinkState, current: VideoAllocation): boolean {
+  const fitsLink = Math.max(...overloadedKbps) * USABLE_THROUGHPUT_RATIO >= current.requiredKbps;
+  return overloadedKbps.length >= (fitsLink ? MAX_OVERLOADED_SAMPLE_COUNT : MIN_OVERLOADED_SAMPLE_COUNT);
+}
 
 function decreaseBudget(state: DownlinkState, sample: LinkSample, lower: VideoAllocation): DownlinkState {
   const isRecentChange = sample.atMs - state.changedAtMs < PROBE_FAILURE_WINDOW_MS;
   const hasProbeFailed = state.isProbing && isRecentChange;
-  const usableKbps = hasProbeFailed ? Infinity : sample.receivedKbps * USABLE_THROUGHPUT_RATIO;
+  const throughputKbps = Math.max(sample.receivedKbps, ...state.overloadedKbps);
+  const usableKbps = hasProbeFailed ? Infinity : throughputKbps * USABLE_THROUGHPUT_RATIO;
   const holdMs = isRecentChange ? state.holdMs : INITIAL_HOLD_MS;
   return {
     budgetKbps: Math.min(lower.requiredKbps, usableKbps),
@@ -45,7 +54,7 @@ function decreaseBudget(state: DownlinkState, sample: LinkSample, lower: VideoAl
     isProbing: false,
     stableSinceMs: sample.atMs,
     holdMs: hasProbeFailed ? getNextHoldMs(holdMs) : holdMs,
-    overloadedSampleCount: 0,
+    overloadedKbps: [],
   };
 }
 
@@ -71,15 +80,14 @@ export function adaptDownlink(
     return previous;
   }
   const condition = classifyLink(sample.downlinkLossRatio, sample.queueDelayMs);
-  const overloadedSampleCount = condition === 'overloaded' ? previous.overloadedSampleCount + 1 : 0;
-  const state = { ...previous, overloadedSampleCount };
+  const overloadedKbps = condition === 'overloaded' ? [...previous.overloadedKbps, sample.receivedKbps] : [];
+  const state = { ...previous, overloadedKbps };
   const current = selectAllocation(allocations, state);
   const lower = allocations.find(({ requiredKbps }) => requiredKbps < current.requiredKbps);
   const higher = allocations.filter(({ requiredKbps }) => requiredKbps > current.requiredKbps).pop();
 
   // Pausing video does nothing against random loss, so only overload causes or prolongs a pause.
-  const mustPause = overloadedSampleCount >= OVERLOADED_SAMPLES_BEFORE_PAUSE;
-  if (lower && (hasPausedVideo(lower) ? mustPause : condition !== 'clear')) {
+  if (lower && (hasPausedVideo(lower) ? mustPauseVideo(state, current) : condition !== 'clear')) {
     return decreaseBudget(state, sample, lower);
   }
   if (hasPausedVideo(current) ? condition === 'overloaded' : condition !== 'clear') {

@@ -4,6 +4,7 @@ import type { LinkSample } from './LinkSampler';
 // WebRTC drops the upper layers by itself, but sends the lowest even when that leaves no room for audio.
 const MIN_CAMERA_KBPS = 70;
 const STARVED_SAMPLES_BEFORE_PAUSE = 3;
+const LOSSY_SAMPLES_BEFORE_LAYER_LIMIT = 3;
 
 export interface UplinkState {
   isCameraPaused: boolean;
@@ -43,4 +44,12 @@ export function adaptUplink(state: UplinkState, sample: LinkSample, sendsBothDev
   const hasResumeFailed = atMs - state.resumedAtMs < PROBE_FAILURE_WINDOW_MS;
   const holdMs = hasResumeFailed ? getNextHoldMs(state.holdMs) : INITIAL_HOLD_MS;
   return { ...state, isCameraPaused: true, starvedSampleCount: 0, stableSinceMs: atMs, holdMs };
+}
+
+/** Janus asks for a lost packet only twice, so under loss only the lowest layer's small frames arrive whole. */
+export function shouldSendUpperLayers(sendsUpperLayers: boolean, recentSamples: LinkSample[]): boolean {
+  const lossySamples = recentSamples.filter(
+    ({ uplinkLossRatio }) => classifyLink(uplinkLossRatio, 0) !== 'clear',
+  );
+  return lossySamples.length < (sendsUpperLayers ? LOSSY_SAMPLES_BEFORE_LAYER_LIMIT : 1);
 }

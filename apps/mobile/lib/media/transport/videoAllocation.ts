@@ -5,6 +5,9 @@ import { getLayerKbps, selectSpatialLayer } from './simulcast';
 const AUDIO_KBPS = 50;
 // Kept free for the pages of a shared file, or for a shared screen.
 const SHARE_KBPS = 200;
+// Gives retransmissions time to arrive. Lip sync extends the delay to the sender's audio, for which the
+// phone's binding has no setting.
+const WEAK_LINK_PLAYOUT_DELAY_MS = 400;
 
 // The highest layers of the first camera and of the others, from best to worst.
 const LAYER_LIMITS = [
@@ -49,7 +52,11 @@ function rankCameras(tiles: VisibleTile[]): VideoDemand[] {
       (tile, index) => index === ranked.findIndex((other) => other.participantId === tile.participantId),
     )
     .slice(0, MAX_VIDEO_SUBSCRIPTION_COUNT)
-    .map(({ participantId, size }) => ({ participantId, spatialLayer: selectSpatialLayer(size) }));
+    .map(({ participantId, size, hasWeakLink }) => ({
+      participantId,
+      spatialLayer: selectSpatialLayer(size),
+      minPlayoutDelayMs: hasWeakLink ? WEAK_LINK_PLAYOUT_DELAY_MS : 0,
+    }));
 }
 
 /** From best to worst: lower layers, then fewer cameras with the speaker's last, then no shared screen. */
@@ -58,9 +65,9 @@ export function listAllocations(tiles: VisibleTile[], sharedContent: SharedConte
   const reservedKbps = AUDIO_KBPS + (sharedContent === 'none' ? 0 : SHARE_KBPS);
 
   function buildAllocation(cameraCount: number, limits = { first: 0, others: 0 }): VideoAllocation {
-    const cameras = ranked.slice(0, cameraCount).map(({ participantId, spatialLayer }, index) => ({
-      participantId,
-      spatialLayer: Math.min(spatialLayer, index === 0 ? limits.first : limits.others),
+    const cameras = ranked.slice(0, cameraCount).map((camera, index) => ({
+      ...camera,
+      spatialLayer: Math.min(camera.spatialLayer, index === 0 ? limits.first : limits.others),
     }));
     return {
       cameras,

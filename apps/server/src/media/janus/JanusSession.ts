@@ -79,7 +79,7 @@ export class JanusSession implements MediaSessionController {
   }
 
   async requestKeyframes(): Promise<void> {
-    this.subscriber.resetLayers();
+    this.subscriber.resetSettings();
     this.scheduleSynchronization();
     await this.publisher.requestKeyframe();
   }

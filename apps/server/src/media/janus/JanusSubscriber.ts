@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { AppError, MEDIA_SOURCES, type SubscribedStream, type SubscriberOffer } from '@xinglin/protocol';
 import { parse } from 'sdp-transform';
 import type { MediaSessionRecord, ResumeOptions, Subscription } from '../MediaServer';
@@ -6,8 +7,13 @@ import { getSourceMid } from './JanusPublisher';
 import { ignoreJanusError, JANUS_ERROR_CODES, type JanusFeed } from './messages';
 import { getRoomName, type PluginRequester } from './room';
 
-// The first m-line holds the dummy publisher's audio, and is never removed.
+// The first m-line holds the dummy publisher's video and is never removed. After an answer without video,
+// Janus would stop using RTX, by which the app tells its own packet loss from a sender's.
 const DUMMY_MID = '0';
+const DUMMY_FEED_VIDEO_MID = '1';
+const PLAYOUT_DELAY_UNIT_MS = 10;
+// WebRTC's default.
+const MAX_PLAYOUT_DELAY_MS = 10_000;
 
 export interface FeedSubscription extends Subscription {
   feedId: string;
@@ -15,6 +21,23 @@ export interface FeedSubscription extends Subscription {
 
 interface NegotiatedStream extends SubscribedStream {
   feedId: string;
+}
+
+/** Fields of Janus's `configure` request. */
+interface StreamSettings {
+  send: boolean;
+  substream: number | undefined;
+  min_delay: number;
+  max_delay: number;
+}
+
+function toStreamSettings(subscription: Subscription | undefined): StreamSettings {
+  return {
+    send: subscription !== undefined,
+    substream: subscription?.spatialLayer,
+    min_delay: Math.round((subscription?.minPlayoutDelayMs ?? 0) / PLAYOUT_DELAY_UNIT_MS),
+    max_delay: MAX_PLAYOUT_DELAY_MS / PLAYOUT_DELAY_UNIT_MS,
+  };
 }
 
 function isSameStream(stream: NegotiatedStream, subscription: FeedSubscription): boolean {
@@ -57,8 +80,8 @@ function readStreamsFromSdp(
 /** The handle on which a participant receives. Janus makes the offers, one at a time. */
 export class JanusSubscriber {
   private streams: NegotiatedStream[] = [];
-  /** The layer last requested on each video m-line since it was answered; `null` is none. */
-  private readonly layersByMid = new Map<string, number | null>();
+  /** What was last requested for each video m-line since it was answered. */
+  private readonly settingsByMid = new Map<string, StreamSettings>();
   private isAwaitingAnswer = true;
 
   constructor(
@@ -73,7 +96,7 @@ export class JanusSubscriber {
       room: getRoomName(this.session),
       use_msid: true,
       autoupdate: false,
-      streams: [{ feed: feeds.find(({ dummy }) => dummy)?.id, mid: DUMMY_MID }],
+      streams: [{ feed: feeds.find(({ dummy }) => dummy)?.id, mid: DUMMY_FEED_VIDEO_MID }],
     });
     return this.recordOffer(getOfferSdp(response), readStreamsFromResponse(response));
   }
@@ -97,15 +120,15 @@ export class JanusSubscriber {
     this.isAwaitingAnswer = false;
   }
 
-  /** Makes the next `applySubscriptions` request every layer again, and with it a keyframe. */
-  resetLayers(): void {
-    this.layersByMid.clear();
+  /** Makes the next `applySubscriptions` configure every video m-line again, which requests keyframes. */
+  resetSettings(): void {
+    this.settingsByMid.clear();
   }
 
   /** Takes one step towards `subscriptions`, and returns an offer if the step needs an answer. */
   async applySubscriptions(subscriptions: FeedSubscription[]): Promise<SubscriberOffer | undefined> {
     // On a congested link the answer may arrive only after the video has been reduced.
-    await this.applyLayers(subscriptions);
+    await this.applySettings(subscriptions);
     if (this.isAwaitingAnswer) {
       return undefined;
     }
@@ -121,7 +144,7 @@ export class JanusSubscriber {
       }));
     // Doing both in one update reuses an active m-line, which breaks lip sync and shows the previous feed.
     if (unsubscribe.length > 0) {
-      unsubscribe.forEach(({ sub_mid: mid }) => this.layersByMid.delete(mid));
+      unsubscribe.forEach(({ sub_mid: mid }) => this.settingsByMid.delete(mid));
       return this.updateStreams({ unsubscribe });
     }
     return subscribe.length > 0 ? this.updateStreams({ subscribe }) : undefined;
@@ -135,18 +158,19 @@ export class JanusSubscriber {
     return response?.jsep && this.recordOffer(response.jsep.sdp, readStreamsFromResponse(response));
   }
 
-  private async applyLayers(subscriptions: FeedSubscription[]): Promise<void> {
+  private async applySettings(subscriptions: FeedSubscription[]): Promise<void> {
     const streams = this.streams.flatMap((stream) => {
       const subscription = subscriptions.find((candidate) => isSameStream(stream, candidate));
       const { mid, source } = stream;
-      const layer = subscription?.spatialLayer ?? null;
-      const isUnanswered = this.isAwaitingAnswer && !this.layersByMid.has(mid);
-      if (source === 'microphone' || isUnanswered || layer === this.layersByMid.get(mid)) {
+      const isUnanswered = this.isAwaitingAnswer && !this.settingsByMid.has(mid);
+      const previous = this.settingsByMid.get(mid);
+      const settings = toStreamSettings(subscription);
+      if (source === 'microphone' || isUnanswered || isDeepStrictEqual(settings, previous)) {
         return [];
       }
-      this.layersByMid.set(mid, layer);
-      // `send: true` also requests the keyframe that a newly answered m-line needs.
-      return [{ mid, send: layer !== null, substream: layer ?? undefined }];
+      this.settingsByMid.set(mid, settings);
+      // `send: true` also requests a keyframe, which only an m-line that starts or resumes needs.
+      return [{ mid, ...settings, send: settings.send === previous?.send ? undefined : settings.send }];
     });
     if (streams.length > 0) {
       await this.sendRequest({ request: 'configure', streams });
