@@ -36,13 +36,17 @@ test('an own background in Settings', async ({ openApp }) => {
   await captureScreen(app, 'settings-background-remove');
 });
 
-test('the audio output and the background in a call', async ({ openApp, server, language }) => {
+test('the audio output, a phone call and the background in a call', async ({ openApp, server, language }) => {
   const { meeting } = await startSampleMeeting(server, language);
   const app = await openApp();
   await app.joinCall(meeting, SAMPLE_DATA[language].guestName);
   await app.getButton('devices.currentAudioRoute', { route: app.translate('devices.speaker') }).click();
   await captureScreen(app, 'call-audio-output');
   await app.tapDialogButton('devices.bluetooth');
+  await app.page.evaluate(() => dispatchEvent(new Event('phonecallstart')));
+  await expect(app.getText('devices.interrupted')).toBeVisible();
+  await captureScreen(app, 'call-interrupted');
+  await app.page.evaluate(() => dispatchEvent(new Event('phonecallend')));
   await app.tapToolbarButton('call.more');
   await app.getButton('backgrounds.title').click();
   await getBackgroundOption(app, 'backgrounds.grove').click();

@@ -6,6 +6,10 @@ function reportRoute(selected: AudioRoute): void {
   callListener?.onAudioRoutesChange({ available: ['speaker', 'earpiece', 'bluetooth'], selected });
 }
 
+// To simulate a phone call, run `dispatchEvent(new Event('phonecallstart'))` in the browser's console.
+window.addEventListener('phonecallstart', () => callListener?.onInterruptionChange(true));
+window.addEventListener('phonecallend', () => callListener?.onInterruptionChange(false));
+
 /** Offers a phone's audio outputs. The browser keeps playing through its own. */
 export const fakeSystemCall: SystemCallAdapter = {
   startCall(listener) {

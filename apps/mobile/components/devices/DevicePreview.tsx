@@ -22,7 +22,10 @@ function DeviceButton({ device }: { device: DeviceKind }): ReactElement {
   return <IconButton {...toggle} size={BUTTON_SIZE} variant={isEnabled ? 'callOverlay' : 'callOff'} />;
 }
 
-/** The camera preview of Pre-join with the device toggles. While `isJoining`, it frees the camera for the call. */
+/**
+ * The camera preview of Pre-join with the device toggles. While `isJoining`, the media session takes the camera
+ * over, so that it is already open on admission.
+ */
 export function DevicePreview({ isJoining }: { isJoining: boolean }): ReactElement {
   const dispatch = useDispatch();
   const { CameraPreview } = useAdapters().media;
@@ -32,7 +35,7 @@ export function DevicePreview({ isJoining }: { isJoining: boolean }): ReactEleme
   return (
     <PreviewFrame
       style={styles.preview}
-      video={hasBackground ? <SessionPreview /> : !isJoining && <CameraPreview facing={cameraFacing} />}
+      video={hasBackground || isJoining ? <SessionPreview /> : <CameraPreview facing={cameraFacing} />}
     >
       <SpeakerTestButton style={styles.speakerTest} />
       <Row gap="medium" justify="center" style={styles.controls}>
