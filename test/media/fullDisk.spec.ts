@@ -29,7 +29,7 @@ const test = base.extend({
     await use({
       server: diskServer,
       fill: () =>
-        expect(writeFile(`${directory}/filler`, Buffer.alloc(DISK_BYTE_COUNT))).rejects.toThrow('ENOSPC'),
+        expect(writeFile(`${directory}/filler`, Buffer.alloc(DISK_BYTE_COUNT + 1))).rejects.toThrow('ENOSPC'),
       free: () => rm(`${directory}/filler`),
     });
     await diskServer.destroy();

@@ -24,6 +24,12 @@ async function openBreakouts({ actor }: ActionInput) {
   await actor.sendCommand('breakout.open', {});
 }
 
+async function requestTakeOver({ actor }: ActionInput) {
+  if (actor.state.share && actor.state.share.presenterId !== actor.id && !actor.state.takeOverRequest) {
+    await actor.sendCommand('share.requestTakeOver', {});
+  }
+}
+
 /** Each command with its relative frequency. Any client sends any of them, whether or not it may. */
 export const COMMAND_ACTIONS: Record<string, [weight: number, action: Action]> = {
   admit: [
@@ -81,7 +87,7 @@ export const COMMAND_ACTIONS: Record<string, [weight: number, action: Action]> =
     1,
     ({ actor }) => actor.sendCommand('share.stop', { shareId: actor.state.share?.id ?? actor.id }),
   ],
-  requestTakeOver: [2, ({ actor }) => actor.sendCommand('share.requestTakeOver', {})],
+  requestTakeOver: [2, requestTakeOver],
   answerTakeOver: [
     2,
     ({ actor, flag }) =>
