@@ -9,7 +9,7 @@ import {
 
 const ENGLISH_TEXT = {
   formTitle: 'Set your password',
-  formMessage: 'Choose the password with which you will sign in to host consultations.',
+  formMessage: 'You will use it to sign in and host consultations.',
   password: 'New password',
   passwordHint: `At least ${MIN_PASSWORD_LENGTH} characters, and not only digits.`,
   confirmation: 'Confirm password',
@@ -55,7 +55,7 @@ const renderPage = createPageRenderer<{
   text: PasswordText;
   message: string;
   account?: Account;
-  form?: { passwordError?: string; confirmationError?: string };
+  form?: { hasError: boolean; passwordError?: string; confirmationError?: string };
   appUrl?: string;
 }>(new URL('setPassword.hbs', import.meta.url));
 
@@ -66,7 +66,8 @@ export function renderPasswordFormPage(
 ): string {
   const text = TEXT[language];
   const error = errorCode && text[errorCode];
-  const form = errorCode === 'mismatch' ? { confirmationError: error } : { passwordError: error };
+  const fieldErrors = errorCode === 'mismatch' ? { confirmationError: error } : { passwordError: error };
+  const form = { ...fieldErrors, hasError: errorCode !== undefined };
   return renderPage(language, text.formTitle, { text, message: text.formMessage, account, form });
 }
 

@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { createAccount, getCloseReason, startLiveMeeting } from '../../../../test/support/scenarios';
 import { setUpServer } from '../../../../test/support/setUpServer';
 import { CODE_VERIFIER, exchangeCode, obtainCode, submitSignIn } from '../../../../test/support/signIn';
-import { advanceTime, MINUTE_MS } from '../../../../test/support/time';
+import { advanceTime, HOUR_MS, MINUTE_MS, waitForDueJobs } from '../../../../test/support/time';
+import { enqueueJob } from '../jobs/job';
 
 const server = await setUpServer();
 
@@ -93,6 +94,16 @@ describe('stored credentials', () => {
     const { rows } = await server.database.query('SELECT password_hash FROM users WHERE id = $1', [id]);
 
     expect(rows[0].password_hash).toMatch(/^\$argon2id\$/);
+  });
+
+  it('are removed once the session has expired', async () => {
+    const { id } = await createAccount(server);
+    await advanceTime(server, 30 * 24 * HOUR_MS);
+
+    await enqueueJob(server.database, 'run_maintenance', {});
+    await waitForDueJobs(server);
+
+    expect((await server.database.query('SELECT FROM sessions WHERE user_id = $1', [id])).rowCount).toBe(0);
   });
 
   it('do not hold the session token', async () => {

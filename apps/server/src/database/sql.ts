@@ -1,10 +1,16 @@
 import type { QueryResultRow } from 'pg';
 import type { Queryable } from './pool';
 
+const OPTIONAL_FILTER = /\$\d+(::\w+)? IS NULL\s+OR/;
+
 const statementNamesBySql = new Map<string, string>();
 
 /** PostgreSQL parses a named statement once for each connection, and can reuse its plan. */
-function getStatementName(sql: string): string {
+function getStatementName(sql: string): string | undefined {
+  // A reused plan cannot apply `$1 IS NULL OR ...` to an index, so a cursor would scan every earlier page.
+  if (OPTIONAL_FILTER.test(sql)) {
+    return undefined;
+  }
   const name = statementNamesBySql.get(sql) ?? `xinglin_${statementNamesBySql.size}`;
   statementNamesBySql.set(sql, name);
   return name;
