@@ -13,6 +13,9 @@ export async function waitForRecording(server: TestServer, account, status, time
   let recording;
   await waitUntil(async () => {
     recording = (await listRecordings(server, account)).at(-1);
+    if (recording?.status === 'failed' && status !== 'failed') {
+      throw new Error(`Recording ${recording.id} failed: ${recording.failureReason}`);
+    }
     return recording?.status === status;
   }, timeoutMs);
   return recording;

@@ -30,6 +30,7 @@ export async function createServices(adapters: Adapters): Promise<AppServices> {
   account.on('cleared', () => queryClient.removeQueries({ queryKey: [ACCOUNT_QUERY_KEY] }));
   // The next user of a shared tablet must not return to a meeting as its host.
   account.on('cleared', () => participationStorage.clearParticipation());
+  account.on('cleared', adapters.recordings.deleteDownloads);
   account.on('expired', () => {
     // A call has its own token and is not interrupted.
     if (!activeMeeting.getValue()) {
@@ -39,6 +40,8 @@ export async function createServices(adapters: Adapters): Promise<AppServices> {
 
   // A meeting that ended with the app being killed has left its pages behind.
   adapters.files.clearCache();
+
+  adapters.recordings.deleteDownloads();
 
   // A keystore that cannot be read, as after a restore from backup, leaves the user signed out.
   await Promise.allSettled([

@@ -1,7 +1,7 @@
 import type { Recording, RecordingFailureReason } from '@xinglin/protocol';
 import moment from 'moment';
 import { t } from '../i18n';
-import { formatDayAndTime, formatDuration } from '../time';
+import { formatDayAndTime } from '../time';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 // A file name has at most 255 bytes, and a code point takes up to 4.
@@ -17,8 +17,21 @@ function formatSize(byteCount: number): string {
   return t('recordings.megabytes', { size: megabytes.toFixed(megabytes < 10 ? 1 : 0) });
 }
 
+/** Beside the start time, `12:34` would read as a time of day. */
+function formatDurationWithUnits(durationSec: number): string {
+  const parts = {
+    hours: Math.floor(durationSec / 3600),
+    minutes: Math.floor(durationSec / 60) % 60,
+    seconds: durationSec % 60,
+  };
+  if (parts.hours > 0) {
+    return t('recordings.hoursAndMinutes', parts);
+  }
+  return t(parts.minutes > 0 ? 'recordings.minutesAndSeconds' : 'recordings.seconds', parts);
+}
+
 export function formatDurationAndSize({ durationSec, byteCount }: Recording): string {
-  const duration = formatDuration(durationSec * 1000);
+  const duration = formatDurationWithUnits(durationSec);
   return byteCount === null ? duration : `${duration} · ${formatSize(byteCount)}`;
 }
 

@@ -59,8 +59,8 @@ async function failProcessing(
   lease: ProcessingLease,
   error: unknown,
 ): Promise<void> {
-  logger.error({ error, recordingId: lease.recording.id }, 'Processing a recording failed');
   await lease.release(async (context) => {
+    logger.error({ error, recordingId: lease.recording.id }, 'Processing a recording failed');
     const failureReason = (await isStorageFull(config.dataDirectory)) ? 'storage_full' : 'processing_failed';
     await changeRecording(context, lease.recording, { status: 'failed', failureReason });
   });

@@ -18,13 +18,22 @@ const PROCESS_COUNT = 2;
 const MAX_PART_DURATION_MS = 30_000;
 const PROGRESS = { planned: 0.1, encoded: 0.9 };
 
-/** Waits for every operation even when one fails, so that no process outlives its work directory. */
+/** After a failure it starts no more operations, and waits for the running ones so that none outlives the job. */
 async function mapConcurrently<Item, Result>(
   items: Item[],
   operation: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {
   const limit = pLimit(PROCESS_COUNT);
-  const results = items.map((item) => limit(operation, item));
+  const failure = new AbortController();
+  const results = items.map((item) =>
+    limit(() => {
+      failure.signal.throwIfAborted();
+      return operation(item).catch((error: unknown) => {
+        failure.abort(error);
+        throw error;
+      });
+    }),
+  );
   await Promise.allSettled(results);
   return Promise.all(results);
 }

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { isStorageFull } from '../storage';
 
 const MAX_OUTPUT_LENGTH = 2000;
 
@@ -9,11 +10,7 @@ export interface Workspace {
 }
 
 /** Runs at a low priority, so that calls on the same machine come first. Settles once the process has exited. */
-export function runProgram(
-  { workDirectory, signal }: Workspace,
-  program: string,
-  args: string[],
-): Promise<void> {
+function spawnProgram({ workDirectory, signal }: Workspace, program: string, args: string[]): Promise<void> {
   return new Promise((resolve, reject) => {
     signal.throwIfAborted();
     const child = spawn('nice', [program, ...args], {
@@ -37,6 +34,14 @@ export function runProgram(
       }
     });
   });
+}
+
+/** janus-pp-rec exits with 0 after a failed write, so its output is trusted only while the disk has space. */
+export async function runProgram(workspace: Workspace, program: string, args: string[]): Promise<void> {
+  await spawnProgram(workspace, program, args);
+  if (await isStorageFull(workspace.workDirectory)) {
+    throw new Error(`workDirectory has too little free space after ${program}`);
+  }
 }
 
 export function runFfmpeg(workspace: Workspace, argumentGroups: string[][]): Promise<void> {

@@ -13,6 +13,8 @@ import type { SpeakerTurn } from './speakers';
 export const FRAME_RATE = 25;
 export const FRAME_DURATION_MS = 1000 / FRAME_RATE;
 const MIN_DURATION_MS = 1000;
+// Covers the wait for a keyframe when a reconnect starts a new track, so that the avatar does not flash.
+const CAMERA_HOLD_MS = 400;
 
 export interface Interval {
   startMs: number;
@@ -48,6 +50,16 @@ function findStateAt<State extends { offsetMs: number }>(
   offsetMs: number,
 ): State | undefined {
   return states.findLast((state) => state.offsetMs <= offsetMs);
+}
+
+function findCameraClip(clips: Clip[], { participantId }: Person, offsetMs: number): Clip | undefined {
+  return clips.findLast(
+    ({ track, startMs, endMs }) =>
+      track.source === 'camera' &&
+      track.participantId === participantId &&
+      startMs <= offsetMs &&
+      offsetMs < endMs + CAMERA_HOLD_MS,
+  );
 }
 
 /** A screen that does not change sends no frames, so its latest clip is shown past its end. */
@@ -91,9 +103,7 @@ export function planTimeline({ durationMs, events, clips, speakerTurns }: Timeli
     const share = findStateAt(shareStates, offsetMs);
     return {
       speaker,
-      camera: playing.findLast(
-        ({ track }) => track.source === 'camera' && track.participantId === speaker?.participantId,
-      ),
+      camera: speaker && findCameraClip(clips, speaker, offsetMs),
       screen: share && findScreenClip(clips, share, offsetMs),
       page: share?.page,
       isSharing: Boolean(share?.page ?? share?.screenPresenterId),
@@ -106,7 +116,7 @@ export function planTimeline({ durationMs, events, clips, speakerTurns }: Timeli
   const endMs = roundUpToFrame(Math.max(MIN_DURATION_MS, Math.min(durationMs, activityEndMs)));
   const changeOffsets = [
     ...[...presenceStates, ...shareStates, ...speakerTurns].map(({ offsetMs }) => offsetMs),
-    ...clips.flatMap((clip) => [clip.startMs, clip.endMs]),
+    ...clips.flatMap((clip) => [clip.startMs, clip.endMs, clip.endMs + CAMERA_HOLD_MS]),
   ]
     .map(roundUpToFrame)
     .filter((offsetMs) => offsetMs > 0 && offsetMs < endMs);

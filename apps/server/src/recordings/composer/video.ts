@@ -21,6 +21,8 @@ const ROTATION_FILTERS: Record<PageRotation, string> = {
 const ENCODER_ARGUMENTS = [
   ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '23', '-maxrate', '2500k', '-bufsize', '5000k'],
   ['-g', String(4 * FRAME_RATE), '-x264-params', 'stitchable=1', '-threads', '2'],
+  // With B-frames, the decode timestamps of a very short scene would overlap those of the next.
+  ['-bf', '0'],
   // VP8 is BT.601. Without the tag, players assume BT.709 for 720p and shift the colours.
   ['-colorspace', 'smpte170m', '-color_range', 'tv'],
 ];
