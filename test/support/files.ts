@@ -1,17 +1,10 @@
 import { getPageUrlPath } from '@xinglin/protocol';
 import sharp from 'sharp';
 import { createPdf } from '../../dev/samples/createPdf';
+import { NAMED_COLORS } from './colors';
 
 export { shareFiles, uploadFile } from '../../dev/simulation/shareFiles';
-
-const NAMED_COLORS = {
-  red: [255, 0, 0],
-  lime: [0, 255, 0],
-  blue: [0, 0, 255],
-  yellow: [255, 255, 0],
-  white: [255, 255, 255],
-  black: [0, 0, 0],
-};
+export { readColorGrid } from './colors';
 
 /** A PDF with one A4 page of each CSS colour. `options` are PDFKit's. */
 export function generatePdf({ name = 'Labs.pdf', pageColors = ['red', 'lime', 'blue'], ...options } = {}) {
@@ -45,18 +38,4 @@ export async function downloadPage(...parameters: Parameters<typeof fetchPage>) 
     throw new Error(`The page request failed: ${await response.text()}`);
   }
   return Buffer.from(await response.arrayBuffer());
-}
-
-/** The nearest named colour of each cell of an image divided into a square grid, row by row. */
-export async function readColorGrid(image: Buffer, cellsPerSide = 2) {
-  const pixels = await sharp(image)
-    .resize(cellsPerSide, cellsPerSide, { fit: 'fill' })
-    .removeAlpha()
-    .raw()
-    .toBuffer();
-  return Array.from({ length: cellsPerSide ** 2 }, (_, cellIndex) => {
-    const getDistance = (name) =>
-      Math.hypot(...NAMED_COLORS[name].map((value, channel) => value - pixels[cellIndex * 3 + channel]));
-    return Object.keys(NAMED_COLORS).sort((first, second) => getDistance(first) - getDistance(second))[0];
-  });
 }

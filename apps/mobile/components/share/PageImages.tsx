@@ -1,13 +1,13 @@
 import {
   AppError,
   getPageUrlPath,
-  PAGE_VARIANTS,
   type PageReference,
   type PageVariant,
 } from '@xinglin/protocol';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
 import { AppText, Button, IconDisc, Spinner } from '@/components/ui';
 import { useSharedPages } from '@/hooks/queries/sharedPages';
@@ -30,15 +30,18 @@ export function usePageImage(
   return useAppSelector((state) => state.share.pageImages[getPageUrlPath(itemId, pageIndex, variant)]);
 }
 
-function VariantImage({ page, variant }: PageProps & { variant: PageVariant }): ReactElement | null {
-  const uri = usePageImage(page, variant)?.uri;
+function ImageLayer({
+  uri,
+  allowDownscaling,
+}: {
+  uri?: string;
+  allowDownscaling: boolean;
+}): ReactElement | null {
   return uri ? (
     <Image
       source={{ uri }}
       accessibilityLabel=""
-      contentFit="fill"
-      // The view is enlarged by a transform, so it needs more pixels than its layout size.
-      allowDownscaling={false}
+      allowDownscaling={allowDownscaling}
       // expo-image's own cache would outlast the meeting.
       cachePolicy="none"
       style={StyleSheet.absoluteFill}
@@ -46,9 +49,26 @@ function VariantImage({ page, variant }: PageProps & { variant: PageVariant }): 
   ) : null;
 }
 
-/** The preview, covered by the detail image once that has arrived. */
-export function PageImages({ page }: PageProps): ReactElement[] {
-  return PAGE_VARIANTS.map((variant) => <VariantImage key={variant} page={page} variant={variant} />);
+/**
+ * The preview, covered by the detail image once that has arrived. A zoomed page needs every pixel of it.
+ * A whole page needs a copy that the decoder has reduced, because the GPU drops thin lines when it minifies.
+ */
+export function PageImages({
+  page,
+  isZoomed,
+}: PageProps & { isZoomed: DerivedValue<boolean> }): ReactElement {
+  const previewUri = usePageImage(page, 'preview')?.uri;
+  const detailUri = usePageImage(page, 'detail')?.uri;
+  const zoomedStyle = useAnimatedStyle(() => ({ opacity: isZoomed.get() ? 1 : 0 }));
+  return (
+    <>
+      <ImageLayer uri={previewUri} allowDownscaling={false} />
+      <ImageLayer uri={detailUri} allowDownscaling />
+      <Animated.View style={[StyleSheet.absoluteFill, zoomedStyle]}>
+        <ImageLayer uri={detailUri} allowDownscaling={false} />
+      </Animated.View>
+    </>
+  );
 }
 
 /** Tells a clinician that the page on screen is not yet at full resolution. */

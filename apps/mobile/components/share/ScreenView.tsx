@@ -4,7 +4,7 @@ import { IconDisc, Spinner } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
 import { useAdapters } from '@/context/ServicesContext';
 import { useMeetingState } from '@/hooks/useMeetingState';
-import { useStoreValue } from '@/hooks/useStore';
+import { useAppSelector, useStoreValue } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import { selectIsPresenter, selectPresenterName } from '@/lib/share/shareSelectors';
 import { ContentFrame, ContentMessage } from './ContentFrame';
@@ -17,15 +17,24 @@ export function ScreenView({ expandButton }: { expandButton: ReactNode }): React
   const stream = useStoreValue(useActiveMeeting().media.remoteStreams, ({ screen }) => screen);
   const isPresenter = useMeetingState(selectIsPresenter);
   const name = useMeetingState(selectPresenterName);
+  const isPaused = useAppSelector((state) => state.connection.mediaHealth.isScreenPaused);
   const control = useViewportControl(FULL_PAGE_VIEWPORT);
 
   // Showing the presenter their own screen would send the room an endless mirror.
   if (isPresenter) {
     return (
       <ContentMessage
-        figure={<IconDisc name="cast" size={72} color="onPrimary" fill="primary" />}
+        figure={<IconDisc name="cast" size={56} color="onPrimary" fill="primary" />}
         title={t('share.sharingScreen')}
         hint={t('share.sharingScreenHint')}
+      />
+    );
+  }
+  if (isPaused) {
+    return (
+      <ContentMessage
+        figure={<IconDisc name="wifi-off" color="callText" fill="callTile" />}
+        title={t('share.screenPaused', { name })}
       />
     );
   }

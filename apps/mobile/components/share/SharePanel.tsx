@@ -1,6 +1,6 @@
 import type { ShareSession } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
-import { PanelBody, PanelFooter, panelStyles } from '@/components/call/PanelBody';
+import { PanelBody } from '@/components/call/PanelBody';
 import { Banner, Button } from '@/components/ui';
 import { useMeetingState } from '@/hooks/useMeetingState';
 import { t } from '@/lib/i18n';
@@ -14,17 +14,9 @@ import { ShareSources } from './ShareSources';
 import { TakeOverCard } from './TakeOver';
 import { useStopShare } from './useStopShare';
 
-function StopFooter({ share }: { share: ShareSession }): ReactElement {
+function StopButton({ share }: { share: ShareSession }): ReactElement {
   return (
-    <PanelFooter>
-      <Button
-        variant="dangerOutline"
-        icon="stop-circle"
-        label={t('share.stop')}
-        style={panelStyles.footerButton}
-        {...useStopShare(share)}
-      />
-    </PanelFooter>
+    <Button variant="dangerOutline" icon="stop-circle" label={t('share.stop')} {...useStopShare(share)} />
   );
 }
 
@@ -42,16 +34,14 @@ export function SharePanel(): ReactElement {
     );
   }
   return (
-    <>
-      <PanelBody>
-        {share && !isPresenter && (
-          <Banner tone="notice" icon="info" message={t('share.replacesDisconnected', { name })} />
-        )}
-        {share && isPresenter && <SharedItems share={share} />}
-        <ShareSources />
-        <EarlierUploads />
-      </PanelBody>
-      {share && isPresenter && <StopFooter share={share} />}
-    </>
+    <PanelBody>
+      {share && !isPresenter && (
+        <Banner tone="notice" icon="info" message={t('share.replacesDisconnected', { name })} />
+      )}
+      {share && isPresenter && <SharedItems share={share} />}
+      <ShareSources />
+      <EarlierUploads />
+      {share && isPresenter && <StopButton share={share} />}
+    </PanelBody>
   );
 }

@@ -62,7 +62,6 @@ export function useDrawing(page: PageReference, transform: DerivedValue<PageTran
   }
 
   const gesture = Gesture.Pan()
-    .withTestId('draw')
     .minDistance(0)
     .onBegin(({ x, y }) => {
       isFingerDown.set(true);

@@ -2,7 +2,7 @@ import type { Viewport } from '@xinglin/protocol';
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
-  getZoom,
+  isViewportZoomed,
   panViewport,
   showWholePage,
   zoomViewport,
@@ -11,8 +11,6 @@ import {
 import type { ViewportControl } from './useViewportControl';
 
 const DOUBLE_TAP_ZOOM = 3;
-/** Allows for rounding in a viewport that shows the whole page. */
-const MAX_WHOLE_PAGE_ZOOM = 1.01;
 const MIN_SWIPE_DISTANCE = 60;
 
 export interface ZoomGestureOptions {
@@ -34,7 +32,7 @@ export function createZoomGesture({
 
   const isZoomed = (): boolean => {
     'worklet';
-    return getZoom(viewport.get(), layout) > MAX_WHOLE_PAGE_ZOOM;
+    return isViewportZoomed(viewport.get(), layout);
   };
   const moveViewport = (target: Viewport): void => {
     'worklet';

@@ -12,6 +12,17 @@ import { startScreenController } from './screenController';
 import { selectIsPresenter } from './shareSelectors';
 
 export function startShareController(meeting: ActiveMeeting, services: AppServices): Unsubscribe[] {
+  let wasPresenter = false;
+
+  /** A moderator, a take-over or a room move ends a share without the presenter's doing. */
+  function announceShareEnd(): void {
+    const isPresenter = selectIsPresenter(meeting.getState());
+    if (wasPresenter && !isPresenter) {
+      showToast(t('share.stopped'));
+    }
+    wasPresenter = isPresenter;
+  }
+
   function announceTakeOver({ requesterId, outcome }: EventPayloads['share.takeOverClosed']): void {
     if (requesterId !== meeting.grant.participantId || outcome === 'cancelled') {
       return;
@@ -28,6 +39,7 @@ export function startShareController(meeting: ActiveMeeting, services: AppServic
     ...startScreenController(meeting),
     ...startUploadController(meeting, services),
     ...startPageController(meeting, services),
+    meeting.onStateChange(announceShareEnd),
     meeting.onEvent('share.takeOverClosed', announceTakeOver),
     meeting.onEvent('share.takeOverRequested', () => {
       if (selectIsPresenter(meeting.getState())) {

@@ -15,6 +15,8 @@ import {
 
 const MAX_ZOOM = 16;
 const MAX_STEPPED_ZOOM = 8;
+/** Allows for rounding in a viewport that shows the whole page. */
+const MAX_WHOLE_PAGE_ZOOM = 1.01;
 
 export interface PageLayout {
   pageSize: Size;
@@ -29,6 +31,10 @@ export function showWholePage({ rotation }: Viewport): Viewport {
 export function getZoom(viewport: Viewport, { pageSize, viewSize }: PageLayout): number {
   const wholePage = fitViewport(showWholePage(viewport), pageSize, viewSize);
   return fitViewport(viewport, pageSize, viewSize).width / wholePage.width;
+}
+
+export function isViewportZoomed(viewport: Viewport, layout: PageLayout): boolean {
+  return getZoom(viewport, layout) > MAX_WHOLE_PAGE_ZOOM;
 }
 
 /** Moves the page by a distance in view pixels, up to its edges. */

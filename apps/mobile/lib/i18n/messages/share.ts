@@ -38,6 +38,8 @@ export const shareMessages = defineMessages({
     zh: '请切换到要展示的应用，通话将在后台继续。',
   },
   screenOf: { en: '%{name}’s screen', zh: '%{name}的屏幕' },
+  screenPaused: { en: '%{name}’s screen is paused', zh: '%{name}的屏幕已暂停' },
+  stopped: { en: 'Your share has ended', zh: '您的共享已结束' },
   waitingForScreen: { en: 'Waiting for %{name}’s screen…', zh: '正在接收%{name}的屏幕…' },
   takeOverHint: {
     en: 'One person presents at a time. The presenter or a host can let you take over.',

@@ -5,6 +5,7 @@ import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { MAX_IMAGE_MEGAPIXELS, MAX_PAGE_COUNT, type Size } from '@xinglin/protocol';
 import { getDocument, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp, { type Sharp } from 'sharp';
+import { FONT_FAMILY, registerFonts } from '../../fonts';
 import { getDetailSize, scaleSize } from './imageSizes';
 import { RenderError } from './messages';
 import { rejectOmittedImages } from './omittedImages';
@@ -14,15 +15,12 @@ const PIXELS_PER_POINT = 300 / 72;
 /** Some scanners declare a page far smaller than the paper was. */
 const MIN_LONG_SIDE = 3000;
 
-const { resolve: resolveModule } = createRequire(import.meta.url);
-const PDFJS_DIRECTORY = path.dirname(resolveModule('pdfjs-dist/package.json'));
-const FALLBACK_FONT_PATH = resolveModule(
-  '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
-);
+const PDFJS_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
-// Without these, Chinese text whose font is not embedded renders blank, with no error.
-for (const family of ['serif', 'sans-serif', 'monospace']) {
-  GlobalFonts.registerFromPath(FALLBACK_FONT_PATH, family);
+// Without these aliases, Chinese text whose font is not embedded renders blank, with no error.
+registerFonts();
+for (const alias of ['serif', 'sans-serif', 'monospace']) {
+  GlobalFonts.setAlias(FONT_FAMILY, alias);
 }
 
 let openPdf: { sourcePath: string; document: PDFDocumentProxy } | undefined;
