@@ -1,9 +1,4 @@
-import {
-  AppError,
-  getPageUrlPath,
-  type PageReference,
-  type PageVariant,
-} from '@xinglin/protocol';
+import { AppError, getPageUrlPath, type PageReference, type PageVariant } from '@xinglin/protocol';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

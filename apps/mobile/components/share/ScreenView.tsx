@@ -1,4 +1,4 @@
-import { FULL_PAGE_VIEWPORT, type Size } from '@xinglin/protocol';
+import { FULL_PAGE_VIEWPORT } from '@xinglin/protocol';
 import type { ReactElement, ReactNode } from 'react';
 import { IconDisc, Spinner } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
@@ -11,15 +11,9 @@ import { ContentFrame, ContentMessage } from './ContentFrame';
 import { useViewportControl } from './useViewportControl';
 import { ZoomArea, ZoomButton } from './ZoomArea';
 
-/** The shared screen, which each viewer zooms alone. */
-export function ScreenView({ expandButton }: { expandButton: ReactNode }): ReactElement {
-  const { VideoView } = useAdapters().media;
-  const stream = useStoreValue(useActiveMeeting().media.remoteStreams, ({ screen }) => screen);
+function ScreenStatus({ name }: { name: string }): ReactElement {
   const isPresenter = useMeetingState(selectIsPresenter);
-  const name = useMeetingState(selectPresenterName);
   const isPaused = useAppSelector((state) => state.connection.mediaHealth.isScreenPaused);
-  const control = useViewportControl(FULL_PAGE_VIEWPORT);
-
   // Showing the presenter their own screen would send the room an endless mirror.
   if (isPresenter) {
     return (
@@ -30,39 +24,46 @@ export function ScreenView({ expandButton }: { expandButton: ReactNode }): React
       />
     );
   }
-  if (isPaused) {
-    return (
-      <ContentMessage
-        figure={<IconDisc name="wifi-off" color="callText" fill="callTile" />}
-        title={t('share.screenPaused', { name })}
-      />
-    );
-  }
-  if (!stream) {
-    return (
-      <ContentMessage
-        figure={<Spinner color="callText" size="large" />}
-        title={t('share.waitingForScreen', { name })}
-      />
-    );
-  }
+  return isPaused ? (
+    <ContentMessage
+      figure={<IconDisc name="wifi-off" color="callText" fill="callTile" />}
+      title={t('share.screenPaused', { name })}
+    />
+  ) : (
+    <ContentMessage
+      figure={<Spinner color="callText" size="large" />}
+      title={t('share.waitingForScreen', { name })}
+    />
+  );
+}
+
+/** The shared screen, which each viewer zooms alone. */
+export function ScreenView({ expandButton }: { expandButton: ReactNode }): ReactElement {
+  const { VideoView } = useAdapters().media;
+  const stream = useStoreValue(useActiveMeeting().media.remoteStreams, ({ screen }) => screen);
+  const name = useMeetingState(selectPresenterName);
+  const control = useViewportControl(FULL_PAGE_VIEWPORT);
   return (
     <ContentFrame
       controls={
         <>
-          <ZoomButton control={control} />
+          {stream && <ZoomButton control={control} />}
           {expandButton}
         </>
       }
     >
-      {(viewSize: Size) => (
-        <ZoomArea
-          control={control}
-          layout={{ viewSize, pageSize: viewSize }}
-          label={t('share.screenOf', { name })}
-          content={<VideoView stream={stream} fit="contain" {...viewSize} />}
-        />
-      )}
+      {(viewSize) =>
+        stream ? (
+          <ZoomArea
+            control={control}
+            layout={{ viewSize, pageSize: viewSize }}
+            label={t('share.screenOf', { name })}
+            content={<VideoView stream={stream} fit="contain" {...viewSize} />}
+          />
+        ) : (
+          <ScreenStatus name={name} />
+        )
+      }
     </ContentFrame>
   );
 }

@@ -34,8 +34,6 @@ export function ShareView({
   const [isExpanded, setIsExpanded] = useState(false);
   const [subview, setSubview] = useState<Subview | null>(null);
   const subviewItem = share.items.find(({ id }) => id === subview?.itemId);
-  // The screen's placeholders have no button that would bring the bar back.
-  const isBarHidden = isExpanded && isShort && activeItem.kind === 'file';
 
   const expandButton = (
     <ControlButton
@@ -53,7 +51,7 @@ export function ShareView({
     }
     return (
       <>
-        {!isBarHidden && <ShareBar share={share} activeItem={activeItem} />}
+        {!(isExpanded && isShort) && <ShareBar share={share} activeItem={activeItem} />}
         {activeItem.kind === 'screen' ? (
           <ScreenView expandButton={expandButton} />
         ) : (

@@ -82,5 +82,7 @@ export async function drawPdfPage(sourcePath: string, pageIndex: number, size: S
     throw error;
   }
   page.cleanup();
-  return sharp(canvas.data(), { raw: { ...size, channels: 4 } }).removeAlpha();
+  // `canvas.data()` would return memory that is freed with the canvas, possibly while sharp is reading it.
+  const { data: pixels } = canvas.getContext('2d').getImageData(0, 0, size.width, size.height);
+  return sharp(pixels, { raw: { ...size, channels: 4 } }).removeAlpha();
 }
