@@ -181,10 +181,9 @@ test('a relaunched co-host has one tile, with the same role and pins', async ({
   const cohost = await openRemoteApp();
   await cohost.joinCall(meeting);
   await flushEvents(host);
-  await host.sendCommand('participant.setRole', {
-    participantId: findByName(host, 'Dr Lin').id,
-    role: 'cohost',
-  });
+  const participantId = findByName(host, 'Dr Lin').id;
+  await host.sendCommand('participant.setRole', { participantId, role: 'cohost' });
+  await host.sendCommand('participant.allowPinning', { participantId, canPin: true });
   await openLongPressMenu(cohost.getTile('Guest 2'));
   await cohost.tapDialogButton('gallery.pin');
   await expect.poll(async () => (await cohost.listTileNames())[0]).toBe('Guest 2');
