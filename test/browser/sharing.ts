@@ -50,15 +50,17 @@ export async function startScreenShare(app: AppPage) {
   await app.getButton('share.screen').click();
 }
 
-export async function pickFiles(
-  app: AppPage,
-  source: 'document' | 'library' | 'camera',
-  ...files: SampleFile[]
-) {
+type FileSource = 'document' | 'library' | 'camera';
+
+export async function openFileChooser(app: AppPage, source: FileSource) {
   await app.tapToolbarButton('share.title');
   const chooser = app.page.waitForEvent('filechooser');
   await app.getButton(`files.${source}`).click();
-  await (await chooser).setFiles(files);
+  return chooser;
+}
+
+export async function pickFiles(app: AppPage, source: FileSource, ...files: SampleFile[]) {
+  await (await openFileChooser(app, source)).setFiles(files);
 }
 
 /** Drags through points given as fractions of the locator's bounding box. */

@@ -106,10 +106,13 @@ export const shareCommandSchemas = {
 export const shareRequestSchemas = {
   /** The presenter's viewport during a gesture. `share.setViewport` stores the settled one. */
   'share.moveViewport': pageViewportSchema,
+  /** Sent when a picker opens, so that the server starts its renderers while the user chooses. */
+  'share.prepareUpload': emptyPayloadSchema,
 };
 
 export interface ShareRequestResults {
   'share.moveViewport': null;
+  'share.prepareUpload': null;
 }
 
 export interface ShareSignals {

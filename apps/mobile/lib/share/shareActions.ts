@@ -73,6 +73,8 @@ export async function pickAndShareFiles(
 ): Promise<boolean> {
   assertCanAddItem(meeting, services);
   const roomId = getRoomId(meeting);
+  // Without this the first page only appears later.
+  meeting.socket.sendRequest('share.prepareUpload', {}).catch(() => undefined);
   const picked = await (source === 'camera'
     ? takePhoto(meeting, services)
     : services.adapters.files.pickFiles(source));

@@ -52,6 +52,11 @@ const REFERENCE_COLUMNS = 'meeting_id AS "meetingId", id AS "fileId"';
 /** A preview that someone waits for comes first, then a detail image, then the previews rendered in advance. */
 export const RENDER_PRIORITIES = { preview: 0, detail: 1, background: 2 };
 
+/** A renderer takes over a second to start, which can pass before the upload ends. */
+export function enqueueRendererStart(database: Queryable): Promise<void> {
+  return enqueueJob(database, 'start_renderer', {}, { key: 'any' });
+}
+
 export function enqueuePageRender(
   database: Queryable,
   page: FilePageReference,

@@ -14,6 +14,7 @@ import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
 import { enqueueEvent } from '../realtime/outbox';
 import {
   deleteUnsharedFile,
+  enqueueRendererStart,
   findFile,
   getUploadUsage,
   insertFile,
@@ -46,7 +47,6 @@ export async function createUpload(
   services: Services,
   upload: FileReference & { uploaderId: string; name: string; sizeBytes: number },
 ): Promise<void> {
-  const { database } = services;
   assertFileSize(upload.sizeBytes);
   await assertDiskSpace(services, upload.sizeBytes);
   await services.runInMeeting(upload.meetingId, async ({ transaction }) => {
@@ -59,8 +59,7 @@ export async function createUpload(
     }
     await insertFile(transaction, { ...upload, name: normalizeFileName(upload.name) || null });
   });
-  // A renderer takes about a second to start, which can pass while the bytes arrive.
-  await enqueueJob(database, 'start_renderer', {}, { key: 'any' });
+  await enqueueRendererStart(services.database);
 }
 
 /** Runs `operation` under the meeting's lock, if the file still exists and has the given status. */

@@ -1,5 +1,6 @@
 import { selectSelf, type shareCommandSchemas, type shareRequestSchemas } from '@xinglin/protocol';
 import type { Database } from '../database/pool';
+import { enqueueRendererStart } from '../files/queries';
 import type { RequestHandlers } from '../realtime/Connection';
 import type { CommandHandlers } from '../realtime/context';
 import { publishSignal } from '../realtime/signals';
@@ -26,6 +27,13 @@ export const shareCommands: CommandHandlers<keyof typeof shareCommandSchemas> = 
 
 export function createShareRequests(database: Database): RequestHandlers<keyof typeof shareRequestSchemas> {
   return {
+    'share.prepareUpload': {
+      access: 'admitted',
+      async handle() {
+        await enqueueRendererStart(database);
+        return null;
+      },
+    },
     'share.moveViewport': {
       access: 'admitted',
       async handle({ state, meetingId }, payload) {
