@@ -90,8 +90,6 @@ export function createWebRtcModuleMock() {
     mediaStreamTrackSetEnabled: jest.fn(),
     mediaStreamTrackSetVideoEffects: jest.fn(),
     audioDeviceModuleSetAutomaticAudioSessionConfiguration: jest.fn(),
-    audioDeviceModuleSetVoiceProcessingBypassed: jest.fn(),
-    audioDeviceModuleSetVoiceProcessingAGCEnabled: jest.fn(),
     audioDeviceModuleSetEngineCreatedActive: jest.fn(),
     audioDeviceModuleSetWillEnableEngineActive: jest.fn(),
     audioDeviceModuleSetWillStartEngineActive: jest.fn(),

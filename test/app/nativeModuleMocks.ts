@@ -23,6 +23,7 @@ export const mockSystemCall = createExpoModuleMock([
   'getAudioPorts',
   'resetAudioRoute',
   'routeAudio',
+  'setAudioCategory',
   'showBroadcastPicker',
   'startCallService',
 ]);

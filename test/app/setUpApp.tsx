@@ -91,7 +91,8 @@ class TestApp {
 export function setUpApp() {
   const app = new TestApp();
   const createServices = jest.spyOn(servicesModule, 'createServices');
-  const toggleToastVisibility = jest.spyOn(FlashMessage.prototype, 'toggleVisibility');
+  // An animation that ends after unmounting would start the toast's timer, and nothing would clear it.
+  jest.spyOn(FlashMessage.prototype, 'isAnimated').mockReturnValue(false);
 
   beforeEach(async () => {
     await AsyncStorage.clear();
@@ -111,11 +112,6 @@ export function setUpApp() {
     createServices.mockClear();
     dismissOverlay();
     await app.server.stop();
-  });
-
-  // A toast's timer survives unmounting, and would throw during the next test file.
-  afterAll(() => {
-    toggleToastVisibility.mockImplementation(() => undefined);
   });
 
   return app;

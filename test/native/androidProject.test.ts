@@ -90,9 +90,12 @@ it('lets the screen rotate', () => {
   expect(manifest.application[0].activity[0].$['android:screenOrientation']).toBe('unspecified');
 });
 
-it.each(['orientation', 'fontScale', 'locale', 'mnc'])('keeps the activity when %s changes', (change) => {
-  expect(manifest.application[0].activity[0].$['android:configChanges'].split('|')).toContain(change);
-});
+it.each(['orientation', 'smallestScreenSize', 'fontScale', 'fontWeightAdjustment', 'locale', 'mnc'])(
+  'keeps the activity when %s changes',
+  (change) => {
+    expect(manifest.application[0].activity[0].$['android:configChanges'].split('|')).toContain(change);
+  },
+);
 
 it.each([
   ['values', 'Xinglin'],

@@ -26,14 +26,17 @@ const LEGACY_PERMISSIONS = [
 
 // Android recreates the activity for a change that it does not declare, and that would end a call.
 const HANDLED_CONFIG_CHANGES = [
+  'colorMode',
   'density',
   'fontScale',
+  'fontWeightAdjustment',
+  'grammaticalGender',
   'layoutDirection',
   'locale',
   'mcc',
   'mnc',
   'navigation',
-  'smallestScreenSize',
+  'touchscreen',
 ];
 
 function upsertElements(elements = [], attributeSets) {

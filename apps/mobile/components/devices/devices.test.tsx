@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectSelf } from '@xinglin/protocol';
 import * as ExpoAudio from 'expo-audio';
+import * as toasts from '@/lib/toasts';
 import { changeAppState } from '../../../../test/app/appState';
 import { pressButton, setUpApp } from '../../../../test/app/setUpApp';
 import { buildMeetingState, buildParticipant } from '../../../../test/support/builders';
@@ -109,9 +110,46 @@ describe('during a phone call', () => {
 
     expect(await screen.findByRole('button', { name: 'Unmute' })).toBeOnTheScreen();
   });
+
+  it('stays muted afterwards if a moderator muted the user meanwhile', async () => {
+    app.server.replayEvent('participant.muted', { moderatorName: 'Dr Chen' });
+    await screen.findByText('Dr Chen muted you');
+
+    getCallListener().onInterruptionChange(false);
+
+    expect(await screen.findByRole('button', { name: 'Unmute' })).toBeOnTheScreen();
+  });
+});
+
+describe('a moderator’s mute', () => {
+  it('is not announced to a user who is already muted', async () => {
+    const showToast = jest.spyOn(toasts, 'showToast');
+    await joinWithDevicesOn();
+    await pressButton('Mute');
+
+    app.server.replayEvent('participant.muted', { moderatorName: 'Dr Chen' });
+    // Events arrive in order, so the mute has been handled once the meeting has closed.
+    app.server.replayEvent('connection.close', { reason: 'ended' });
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Leave' })).not.toBeOnTheScreen());
+
+    expect(showToast).not.toHaveBeenCalledWith('Dr Chen muted you');
+  });
 });
 
 describe('on Pre-join', () => {
+  it('shows no further permission prompt after Back', async () => {
+    let answerPrompt;
+    const { requestPermission } = app.adapters.media;
+    requestPermission.mockReturnValueOnce(new Promise((resolve) => (answerPrompt = resolve)));
+    await app.openPrejoin();
+    await pressButton('Back');
+    await screen.findByLabelText('Meeting number');
+
+    await act(async () => answerPrompt(true));
+
+    expect(requestPermission.mock.calls).toEqual([['microphone']]);
+  });
+
   it('picks up a permission granted in system settings, and leaves the device off', async () => {
     app.adapters.media.requestPermission.mockResolvedValue(false);
     await app.openPrejoin();

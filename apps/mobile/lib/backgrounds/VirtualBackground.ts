@@ -9,6 +9,9 @@ export type ImageSource = number | string;
 export type BackgroundEffect = { kind: 'blur' } | { kind: 'image'; source: ImageSource };
 export type BackgroundFailure = 'tooSlow' | 'failed';
 
+// Falling back shows the room, and iOS can refuse GPU work for a frame or two as the app enters the background.
+const MAX_CONSECUTIVE_FAILURE_COUNT = 12;
+
 async function resolveImageUri(source: ImageSource): Promise<string> {
   if (typeof source === 'string') {
     return source;
@@ -62,8 +65,10 @@ export class VirtualBackground {
 
   private monitorFrames(signal: AbortSignal): void {
     const detector = new SlowFrameDetector();
+    let consecutiveFailureCount = 0;
     const unsubscribe = this.adapter.onFrame((report) => {
-      if (report.hasFailed) {
+      consecutiveFailureCount = report.hasFailed ? consecutiveFailureCount + 1 : 0;
+      if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) {
         this.onFailure('failed');
       } else if (detector.recordFrame(report, Date.now())) {
         this.onFailure('tooSlow');

@@ -59,14 +59,19 @@ export function startDeviceController(meeting: ActiveMeeting, { store }: AppServ
     }
   }
 
+  /** This also turns off a microphone that another call has paused, so that it stays off after that call. */
+  function applyModeratorMute(moderatorName: string): void {
+    if (store.getState().devices.enabled.microphone) {
+      disableDevice('microphone');
+      showToast(t('devices.mutedBy', { name: moderatorName }));
+    }
+  }
+
   return [
     store.subscribe(applyDevices),
     meeting.onStateChange(applyDevices),
     meeting.onEvent('meeting.snapshot', adoptServerMute),
-    meeting.onEvent('participant.muted', ({ moderatorName }) => {
-      disableDevice('microphone');
-      showToast(t('devices.mutedBy', { name: moderatorName }));
-    }),
+    meeting.onEvent('participant.muted', ({ moderatorName }) => applyModeratorMute(moderatorName)),
     media.onCaptureFailed((device) => {
       disableDevice(device);
       showToast(t(`devices.${device}Failed`), 'danger');

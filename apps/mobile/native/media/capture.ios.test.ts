@@ -7,6 +7,7 @@ import {
   mockWebRtc,
 } from '../../../../test/app/nativeModuleMocks';
 import { LocalCapture } from '@/lib/media/capture/LocalCapture';
+import { resetAudioSession, selectAudioRoute } from './iosAudioSession';
 import { nativeCapture } from './nativeCapture';
 
 let capture;
@@ -16,12 +17,50 @@ beforeEach(() => {
 });
 afterEach(() => capture.close());
 
-it.each([true, false])('bypasses Apple’s voice processing if originalAudio is %s', async (originalAudio) => {
-  capture.updateSettings({ isActive: true, isMuted: false, originalAudio });
+describe('original audio', () => {
+  afterEach(resetAudioSession);
 
-  await flushPromises();
+  async function openMicrophone(originalAudio) {
+    capture.updateSettings({ isActive: true, isMuted: false, originalAudio });
+    await flushPromises();
+  }
 
-  expect(mockWebRtc.audioDeviceModuleSetVoiceProcessingBypassed.mock.calls).toEqual([[originalAudio]]);
+  it('leaves the chat mode, which would make the others quiet, for as long as it is on', async () => {
+    await openMicrophone(true);
+    await openMicrophone(false);
+
+    expect(mockSystemCall.setAudioCategory.mock.calls.map(([mode]) => mode)).toEqual([
+      'default',
+      'videoChat',
+    ]);
+  });
+
+  it('stays on the speaker when the binding restarts its audio engine', async () => {
+    await openMicrophone(true);
+
+    const [{ recording }] = mockWebRtc.audioDeviceModuleSetAutomaticAudioSessionConfiguration.mock.lastCall;
+    expect(recording).toEqual({
+      audioCategory: 'playAndRecord',
+      audioMode: 'default',
+      audioCategoryOptions: ['allowBluetooth', 'allowBluetoothA2DP', 'defaultToSpeaker'],
+    });
+  });
+
+  it('stays on the earpiece that the user chose', async () => {
+    await selectAudioRoute('earpiece');
+
+    await openMicrophone(true);
+
+    expect(mockSystemCall.setAudioCategory).toHaveBeenLastCalledWith('default', ['allowBluetooth']);
+  });
+
+  it('opens the microphone even if iOS refuses the mode', async () => {
+    mockSystemCall.setAudioCategory.mockRejectedValueOnce(new Error('insufficientPriority'));
+
+    await openMicrophone(true);
+
+    expect(capture.streams.getValue().microphone).not.toBeNull();
+  });
 });
 
 describe('virtual background', () => {

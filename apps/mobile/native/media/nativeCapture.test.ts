@@ -16,14 +16,12 @@ async function applySettings(settings) {
   await flushPromises();
 }
 
-async function emitFrame(fields = {}) {
-  mockVirtualBackground.emitEvent('onFrame', {
-    processingMs: 10,
-    maskAgeMs: 40,
-    hasFailed: false,
-    ...fields,
-  });
-  await jest.advanceTimersByTimeAsync(100);
+async function emitFrames(frameCount, fields = {}) {
+  const report = { processingMs: 10, maskAgeMs: 40, hasFailed: false, ...fields };
+  for (let index = 0; index < frameCount; index += 1) {
+    mockVirtualBackground.emitEvent('onFrame', report);
+    await jest.advanceTimersByTimeAsync(100);
+  }
 }
 
 async function openBlurredCamera() {
@@ -137,7 +135,7 @@ describe('virtual background', () => {
 
   it('changes the image without reopening the camera', async () => {
     await openBlurredCamera();
-    await emitFrame();
+    await emitFrames(1);
 
     capture.setBackground({ kind: 'image', source: 'file:///ward.jpg' });
     await flushPromises();
@@ -149,21 +147,29 @@ describe('virtual background', () => {
   it('falls back to the plain camera after 5 s of slow frames', async () => {
     await openBlurredCamera();
 
-    for (let frameCount = 0; frameCount < 60; frameCount += 1) {
-      await emitFrame({ processingMs: 100 });
-    }
+    await emitFrames(60, { processingMs: 100 });
 
     expect(onBackgroundFailed.mock.calls).toEqual([['tooSlow']]);
     expect(listSentSources()).toEqual(['camera']);
   });
 
-  it('falls back to the plain camera when the first frame fails', async () => {
+  it('falls back to the plain camera after 12 consecutive failed frames', async () => {
     await openBlurredCamera();
 
-    await emitFrame({ hasFailed: true });
+    await emitFrames(12, { hasFailed: true });
 
     expect(onBackgroundFailed.mock.calls).toEqual([['failed']]);
     expect(listSentSources()).toEqual(['camera']);
+  });
+
+  it('keeps the background when frames fail only briefly', async () => {
+    await openBlurredCamera();
+
+    await emitFrames(11, { hasFailed: true });
+    await emitFrames(1);
+    await emitFrames(11, { hasFailed: true });
+
+    expect(onBackgroundFailed).not.toHaveBeenCalled();
   });
 
   it('keeps the background when the camera is turned off before its first frame', async () => {

@@ -1,20 +1,16 @@
-import { AudioDeviceModule } from '@livekit/react-native-webrtc';
 import { Platform } from 'react-native';
 import type { CaptureAdapter } from '@/lib/media/adapters';
+import { matchVoiceProcessing } from './iosAudioSession';
 import { nativeBackground } from './nativeBackground';
 import { captureAndroidScreen, captureIosScreen } from './screenCapture';
 import { stopCapture } from './webRtc';
 
-/** Apple's voice processing ignores constraints. Bypassing it also turns off its echo cancellation. */
-function configureAppleVoiceProcessing({ noiseSuppression, autoGainControl }: MediaTrackConstraints): void {
-  AudioDeviceModule.setVoiceProcessingBypassed(noiseSuppression === false);
-  AudioDeviceModule.setVoiceProcessingAGCEnabled(autoGainControl !== false);
-}
-
 export const nativeCapture: CaptureAdapter = {
   async getUserMedia(constraints) {
     if (Platform.OS === 'ios' && typeof constraints.audio === 'object') {
-      configureAppleVoiceProcessing(constraints.audio);
+      // Without noise suppression, WebRTC replaces Apple's voice processing with its own echo canceller.
+      // If iOS refuses the matching mode, as it may during a phone call, the microphone still works.
+      await matchVoiceProcessing(constraints.audio.noiseSuppression !== false).catch(() => undefined);
     }
     return navigator.mediaDevices.getUserMedia(constraints);
   },

@@ -14,12 +14,16 @@ it('does not request a permission that is granted', async () => {
 it.each([
   [30, []],
   [31, [['android.permission.BLUETOOTH_CONNECT']]],
-])('asks for Bluetooth with the microphone as API level %i requires', async (apiLevel, expectedRequests) => {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
-  getRecordingPermissionsAsync.mockResolvedValue({ granted: false });
-  requestRecordingPermissionsAsync.mockResolvedValue({ granted: true });
+  [33, [['android.permission.BLUETOOTH_CONNECT'], ['android.permission.POST_NOTIFICATIONS']]],
+])(
+  'requests the call permissions of API level %i with the microphone',
+  async (apiLevel, expectedRequests) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    getRecordingPermissionsAsync.mockResolvedValue({ granted: false });
+    requestRecordingPermissionsAsync.mockResolvedValue({ granted: true });
 
-  await requestPermission('microphone');
+    await requestPermission('microphone');
 
-  expect(PermissionsAndroid.request.mock.calls).toEqual(expectedRequests);
-});
+    expect(PermissionsAndroid.request.mock.calls).toEqual(expectedRequests);
+  },
+);

@@ -3,12 +3,24 @@ import { Camera } from 'expo-camera';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { DeviceKind } from '@/lib/media/adapters';
 
-const ANDROID_12_API_LEVEL = 31;
+/** For a headset, and for the notification that shows a call is still running. A call works without them. */
+const ANDROID_CALL_PERMISSIONS = [
+  { permission: 'android.permission.BLUETOOTH_CONNECT', minApiLevel: 31 },
+  { permission: 'android.permission.POST_NOTIFICATIONS', minApiLevel: 33 },
+] as const;
 
 const PERMISSIONS = {
   camera: { request: Camera.requestCameraPermissionsAsync, get: Camera.getCameraPermissionsAsync },
   microphone: { request: requestRecordingPermissionsAsync, get: getRecordingPermissionsAsync },
 };
+
+async function requestAndroidCallPermissions(): Promise<void> {
+  for (const { permission, minApiLevel } of ANDROID_CALL_PERMISSIONS) {
+    if (Platform.OS === 'android' && Platform.Version >= minApiLevel) {
+      await PermissionsAndroid.request(permission);
+    }
+  }
+}
 
 export async function hasPermission(device: DeviceKind): Promise<boolean> {
   return (await PERMISSIONS[device].get()).granted;
@@ -20,14 +32,9 @@ export async function requestPermission(device: DeviceKind): Promise<boolean> {
     return true;
   }
   const { granted } = await PERMISSIONS[device].request();
-  // Asked along with the microphone, so that a headset already works when the first call starts.
-  if (
-    granted &&
-    device === 'microphone' &&
-    Platform.OS === 'android' &&
-    Platform.Version >= ANDROID_12_API_LEVEL
-  ) {
-    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  // Asked along with the microphone, so that they already apply when the first call starts.
+  if (granted && device === 'microphone') {
+    await requestAndroidCallPermissions();
   }
   return granted;
 }

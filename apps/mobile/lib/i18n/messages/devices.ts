@@ -10,7 +10,7 @@ export const deviceMessages = defineMessages({
   switchCamera: { en: 'Switch camera', zh: '切换摄像头' },
   originalAudio: { en: 'Original audio', zh: '原声模式' },
   originalAudioHint: { en: 'Turns off noise suppression', zh: '关闭降噪，保留心肺音等细节' },
-  originalAudioOnHint: { en: 'Use earphones to avoid echo', zh: '已关闭降噪，建议佩戴耳机' },
+  originalAudioOnHint: { en: 'Works best with earphones', zh: '已关闭降噪，建议佩戴耳机' },
   testSpeaker: { en: 'Test speaker', zh: '测试扬声器' },
   testingSpeaker: { en: 'Testing speaker…', zh: '正在测试扬声器…' },
   audioRoute: { en: 'Audio output', zh: '声音输出' },
