@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
-import { ActionRow } from '@/components/ui';
+import { ActionRow, Divider } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import { panelClosed, panelOpened } from '@/store/callSlice';
@@ -25,12 +25,14 @@ export function DeviceRows(): ReactElement {
         isDisabled={!isCameraOn}
         onPress={switchCamera}
       />
+      <Divider />
       <ActionRow
         icon="image"
         title={t('backgrounds.title')}
         hasChevron
         onPress={() => dispatch(panelOpened('background'))}
       />
+      <Divider />
       <OriginalAudioRow />
     </>
   );
