@@ -2,6 +2,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { enqueueJob } from '../../apps/server/src/jobs/job';
 import { listChatTexts, sendChat } from '../support/chat';
 import { DatabaseProxy } from '../support/DatabaseProxy';
+import { waitForBlockedQuery } from '../support/locks';
 import { joinAsGuest, startLiveMeeting } from '../support/scenarios';
 import { launchProductionProcess, SMALL_POOL } from '../support/serverProcesses';
 import { setUpServer } from '../support/setUpServer';
@@ -25,12 +26,7 @@ async function startCall() {
 function interruptWork(meeting, startWork, injectFault) {
   return server.services.runInMeeting(meeting.id, async ({ transaction }) => {
     await startWork();
-    await waitUntil(async () => {
-      const { rowCount } = await transaction.query(
-        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
-      );
-      return rowCount > 0;
-    });
+    await waitForBlockedQuery(transaction);
     await injectFault();
   });
 }

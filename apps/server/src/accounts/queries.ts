@@ -89,17 +89,21 @@ export async function deleteSession(database: Queryable, sessionId: string): Pro
   await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
+/** Returns `false` when the account has been disabled or given another password since `user` was read. */
 export async function insertAuthorizationCode(
   database: Queryable,
-  userId: string,
+  user: UserRecord,
   codeHash: string,
   codeChallenge: string,
-): Promise<void> {
-  await database.query(
+): Promise<boolean> {
+  // FOR SHARE waits for a revocation in progress, which could not delete a code that it does not see.
+  const { rowCount } = await database.query(
     `INSERT INTO authorization_codes (user_id, code_hash, code_challenge, expires_at)
-     VALUES ($1, $2, $3, now() + $4::interval)`,
-    [userId, codeHash, codeChallenge, AUTHORIZATION_CODE_LIFETIME],
+     SELECT id, $3, $4, now() + $5::interval FROM users
+     WHERE id = $1 AND password_hash = $2 AND disabled_at IS NULL FOR SHARE`,
+    [user.id, user.passwordHash, codeHash, codeChallenge, AUTHORIZATION_CODE_LIFETIME],
   );
+  return rowCount === 1;
 }
 
 export function consumeAuthorizationCode(

@@ -92,11 +92,11 @@ export async function issueAuthorizationCode(
     { key: `password:address:${clientAddress}`, maxFailureCount: MAX_FAILURES_PER_ADDRESS },
   ];
   const user = await runLimitedAttempt(database, limits, () => findUserByCredentials(database, credentials));
-  if (!user) {
+  const code = generateToken();
+  const isIssued = user && (await insertAuthorizationCode(database, user, hashToken(code), codeChallenge));
+  if (!isIssued) {
     throw new AppError('invalid_credentials', 'email and password match no enabled account');
   }
-  const code = generateToken();
-  await insertAuthorizationCode(database, user.id, hashToken(code), codeChallenge);
   return code;
 }
 

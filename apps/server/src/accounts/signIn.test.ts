@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { waitForBlockedQuery } from '../../../../test/support/locks';
 import { createAccount, getCloseReason, startLiveMeeting } from '../../../../test/support/scenarios';
 import { setUpServer } from '../../../../test/support/setUpServer';
 import { CODE_VERIFIER, exchangeCode, obtainCode, submitSignIn } from '../../../../test/support/signIn';
 import { advanceTime, HOUR_MS, MINUTE_MS, waitForDueJobs } from '../../../../test/support/time';
+import { runInTransaction } from '../database/pool';
 import { enqueueJob } from '../jobs/job';
 
 const server = await setUpServer();
@@ -47,6 +49,19 @@ describe('the sign-in page', () => {
     const response = await submitSignIn(server, account);
 
     expect(response.status).toBe(429);
+  });
+
+  it('refuses a password that is replaced while it is verified', async () => {
+    const account = await createAccount(server);
+
+    const { signingIn } = await runInTransaction(server.database, async (transaction) => {
+      await transaction.query(`UPDATE users SET password_hash = 'new' WHERE id = $1`, [account.id]);
+      const signingIn = submitSignIn(server, account);
+      await waitForBlockedQuery(transaction);
+      return { signingIn };
+    });
+
+    expect((await signingIn).status).toBe(401);
   });
 });
 
