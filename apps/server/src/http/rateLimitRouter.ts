@@ -28,10 +28,13 @@ function limitRequests(
 
 export function createRateLimitRouter(): Router {
   const limitMeetingWrites = limitRequests('meetingWritesPerToken', getTokenKey);
-  return Router()
+  const limitCredentialChecks = limitRequests('credentialChecksPerAddress', getClientAddress);
+  const router = Router()
     .use(limitRequests('httpRequestsPerAddress', getClientAddress))
     .use(limitRequests('httpRequestsPerToken', getTokenKey))
-    .post(CREDENTIAL_ROUTES, limitRequests('credentialChecksPerAddress', getClientAddress))
     .post('/meetings', limitMeetingWrites)
     .put('/meetings/:meetingId', limitMeetingWrites);
+  // One route each, because the log names a refused request by its route.
+  CREDENTIAL_ROUTES.forEach((route) => router.post(route, limitCredentialChecks));
+  return router;
 }

@@ -27,6 +27,7 @@ export class MessageDispatcher {
   readonly pendingMessages = new PendingOperations();
   private readonly commandLimiter = new RateLimiter('commandsPerParticipant');
   private readonly requestLimiter = new RateLimiter('requestsPerParticipant');
+  private readonly mediaSessionLimiter = new RateLimiter('mediaSessionsPerParticipant');
 
   constructor(
     private readonly services: Services,
@@ -42,7 +43,9 @@ export class MessageDispatcher {
 
     const executeMessage = async (name: unknown, input: unknown): Promise<unknown> => {
       if (isRequestName(name)) {
-        await this.requestLimiter.recordUse(participantId);
+        // Unlike other requests, `media.open` takes the meeting's lock and creates a Janus session.
+        const limiter = name === 'media.open' ? this.mediaSessionLimiter : this.requestLimiter;
+        await limiter.recordUse(participantId);
         return executeRequest(features, connection, name, input);
       }
       await this.commandLimiter.recordUse(participantId);

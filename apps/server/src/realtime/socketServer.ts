@@ -38,6 +38,7 @@ export async function startSocketServer(
   const { config, database, logger } = services;
   const registry = new ConnectionRegistry(database, logger);
   const dispatcher = new MessageDispatcher(services, features, registry, monitor);
+  const upgradeLimiter = new RateLimiter('upgradesPerAddress');
   const addressLimiter = new RateLimiter('connectionsPerAddress');
   const tokenLimiter = new RateLimiter('connectionsPerToken');
   const pendingDisconnects = new PendingOperations();
@@ -81,6 +82,11 @@ export async function startSocketServer(
     }
     return grant;
   }
+
+  // Engine.IO's requests bypass Express, and `io.use` never sees a client that does not authenticate.
+  io.engine.use((request: http.IncomingMessage, _response: unknown, next: (error?: unknown) => void) => {
+    upgradeLimiter.recordUse(getUpgradeAddress(request, config.trustedProxyCount)).then(() => next(), next);
+  });
 
   io.use((socket, next) => {
     authenticateSocket(socket).then(

@@ -14,10 +14,12 @@ export const RATE_LIMITS = {
   httpRequestsPerToken: { maxCount: 3000, windowMs: MINUTE_MS },
   credentialChecksPerAddress: { maxCount: 1200, windowMs: MINUTE_MS },
   meetingWritesPerToken: { maxCount: 120, windowMs: MINUTE_MS },
+  upgradesPerAddress: { maxCount: 3000, windowMs: MINUTE_MS },
   connectionsPerAddress: { maxCount: 3000, windowMs: MINUTE_MS },
   connectionsPerToken: { maxCount: 120, windowMs: MINUTE_MS },
   commandsPerParticipant: { maxCount: 200, windowMs: 10_000 },
   requestsPerParticipant: { maxCount: 1000, windowMs: 10_000 },
+  mediaSessionsPerParticipant: { maxCount: 20, windowMs: 10_000 },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;
