@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { runAdmin } from '../../../../test/support/admin';
 import { joinAsGuest, startLiveMeeting } from '../../../../test/support/scenarios';
 import { setUpServer } from '../../../../test/support/setUpServer';
@@ -81,11 +81,24 @@ describe('export-audit-log', () => {
     await expect(runAdmin(server, ...args)).rejects.toThrow('file already exists');
   });
 
+  it('leaves no file when it fails', async () => {
+    const outputPath = createOutputPath();
+    await server.database.query('ALTER TABLE audit_entries RENAME TO renamed_entries');
+    onTestFinished(() => server.database.query('ALTER TABLE renamed_entries RENAME TO audit_entries'));
+
+    await expect(runAdmin(server, 'export-audit-log', '--output', outputPath)).rejects.toThrow(
+      'export failed',
+    );
+
+    await expect(readFile(outputPath)).rejects.toMatchObject({ code: 'ENOENT' });
+  });
+
   it.each([
     [['--from', '01/02/2027'], '--from 01/02/2027 is not a date'],
     [['--to', '2027-02-30'], '--to 2027-02-30 is not a date'],
     [['--from', '2027-02-01', '--to', '2027-01-01'], '--from 2027-02-01 is after --to 2027-01-01'],
     [['--time-zone', 'Beijing'], '--time-zone Beijing is unknown'],
+    [['--time-zone', '+08:00'], '--time-zone +08:00 is an offset'],
   ])('names the mistake in %j', async (args, expectedMessage) => {
     await expect(exportCsv(...args)).rejects.toThrow(expectedMessage);
   });

@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { open, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { writeAuditCsv } from '../audit/auditCsv';
 import { describeError, StartupError } from '../startup';
@@ -20,6 +20,10 @@ function parseDate(optionName: string, text: string | undefined): string | undef
 }
 
 function parseTimeZone(timeZone: string | undefined): string {
+  // Node.js 22 accepts +08:00, which PostgreSQL reads as 8 hours west of Greenwich.
+  if (timeZone && /^[+\-−]/.test(timeZone)) {
+    throw new StartupError(`--time-zone ${timeZone} is an offset: use a name such as Asia/Shanghai.`);
+  }
   try {
     return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   } catch {
@@ -47,7 +51,11 @@ async function runExportAuditLog({ database, environment, options }: AdminContex
     database,
     { firstDate, lastDate, timeZone },
     file.createWriteStream(),
-  );
+  ).catch(async (error: unknown) => {
+    // A truncated file would look like a complete log.
+    await rm(outputPath);
+    throw new StartupError(`The export failed (${describeError(error)}), and no file was written.`);
+  });
   return `Wrote ${entryCount} ${entryCount === 1 ? 'entry' : 'entries'} to ${outputPath}`;
 }
 

@@ -42,4 +42,7 @@ export async function joinMeeting(
     videoOn,
   });
   await insertAuditEntry(transaction, { action: 'participant.joined', meeting, actor });
+  if (!mustWait) {
+    await insertAuditEntry(transaction, { action: 'participant.admitted', meeting, target: actor });
+  }
 }
