@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { hasErrorCode } from '@xinglin/protocol';
 import type { HeadlessParticipant } from '../../../dev/simulation/HeadlessParticipant';
 import { sendChat } from '../../support/chat';
@@ -17,6 +18,19 @@ function createTargetAction(commandName): Action {
 
 function selectRoomId({ actor, flag }: ActionInput) {
   return actor.state.breakout?.rooms[Number(flag)].id ?? null;
+}
+
+/** The first or last page of the latest file item, or else an item that does not exist. */
+function selectPage({ actor, flag }: ActionInput) {
+  const item = actor.state.share?.items.findLast((candidate) => candidate.kind === 'file');
+  return { itemId: item?.id ?? actor.id, pageIndex: item && flag ? item.pageCount - 1 : 0 };
+}
+
+async function sharePhotos({ actor }: ActionInput) {
+  const itemId = randomUUID();
+  for (const { id: fileId } of actor.state.uploadedFiles) {
+    await actor.sendCommand('share.addFile', { itemId, fileId, roomId: actor.self.roomId });
+  }
 }
 
 async function openBreakouts({ actor }: ActionInput) {
@@ -83,6 +97,15 @@ export const COMMAND_ACTIONS: Record<string, [weight: number, action: Action]> =
   broadcast: [2, ({ actor }) => actor.sendCommand('breakout.broadcast', { text: 'Five minutes left' })],
   closeBreakouts: [1, ({ actor }) => actor.sendCommand('breakout.close', {})],
   shareScreen: [3, ({ actor }) => actor.sendCommand('share.addScreen', {})],
+  sharePhotos: [5, sharePhotos],
+  turnPage: [2, (input) => input.actor.sendCommand('share.setPage', selectPage(input))],
+  removeItem: [1, (input) => input.actor.sendCommand('share.removeItem', selectPage(input))],
+  addStroke: [
+    5,
+    (input) =>
+      input.actor.sendCommand('stroke.add', { ...selectPage(input), id: randomUUID(), points: [[0, 1]] }),
+  ],
+  undoStroke: [2, (input) => input.actor.sendCommand('stroke.undo', selectPage(input))],
   stopShare: [
     1,
     ({ actor }) => actor.sendCommand('share.stop', { shareId: actor.state.share?.id ?? actor.id }),

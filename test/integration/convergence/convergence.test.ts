@@ -3,6 +3,7 @@ import { afterAll, expect, it, vi } from 'vitest';
 import { getParticipant } from '../../../apps/server/src/participants/queries';
 import { readSnapshot } from '../../../apps/server/src/realtime/snapshot';
 import type { HeadlessParticipant } from '../../../dev/simulation/HeadlessParticipant';
+import { drawQuadrants, generatePhoto, uploadFile } from '../../support/files';
 import {
   connectGuest,
   connectWithGrant,
@@ -25,6 +26,7 @@ const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 8);
 const server = await setUpServer();
 const peer = await launchPeerProcess(server);
 afterAll(() => peer.stop('SIGKILL'));
+const photo = await generatePhoto({ image: drawQuadrants({ width: 40, height: 30 }) });
 
 const stepArbitrary = fc.record({
   name: fc.oneof(
@@ -47,6 +49,8 @@ const scriptArbitrary = fc.noBias(fc.array(batchArbitrary, { maxLength: 100, siz
 /** Returns every connection that the script opened. */
 async function runScript(batches) {
   const { account, meeting, host } = await startLiveMeeting(server);
+  await uploadFile(server, host, photo);
+  await uploadFile(peer, host, photo);
   const admitted = await joinGuests(peer, meeting, CLIENT_COUNT - 3);
   await host.sendCommand('meeting.configure', { waitingRoom: true });
   const clients = [host, ...admitted, await joinAsGuest(server, meeting), await connectGuest(peer, meeting)];
@@ -122,6 +126,7 @@ it(
         'recording.state',
         'share.active',
         'spotlight.set',
+        'stroke.added',
       ]),
     );
   },

@@ -21,12 +21,14 @@ function listEquivalentEvents({
   chatMessages,
   reactions,
   share,
+  strokes,
   takeOverRequest,
 }: MeetingState) {
   return [
     ...participants.map((payload) => ({ name: 'participant.state', payload })),
     ...chatMessages.map((payload) => ({ name: 'chat.message', payload })),
     ...reactions.map((payload) => ({ name: 'reaction.set', payload })),
+    ...strokes.map((payload) => ({ name: 'stroke.added', payload })),
     ...(takeOverRequest ? [{ name: 'share.takeOverRequested', payload: takeOverRequest }] : []),
     { name: 'share.active', payload: { share } },
   ] as MeetingEvent[];
@@ -61,6 +63,8 @@ function mayReceive(state: MeetingState, event: MeetingEvent) {
       return isInViewerRoom(state, payload.participantId);
     case 'share.active':
       return !payload.share || isInViewerRoom(state, payload.share.presenterId);
+    case 'stroke.added':
+      return state.share?.items.some(({ id }) => id === payload.itemId) ?? false;
     case 'share.takeOverRequested':
       return isInViewerRoom(state, payload.requesterId);
     default:
