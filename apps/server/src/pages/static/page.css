@@ -55,6 +55,16 @@ p {
   margin: 0 0 20px;
 }
 
+@media (max-height: 480px) {
+  main {
+    padding-top: 12px;
+  }
+
+  h1 {
+    margin-top: 12px;
+  }
+}
+
 label {
   display: block;
   margin: 20px 0 8px;
@@ -164,4 +174,6 @@ input {
 
 input:has(+ .invalid) {
   border-color: #dc2626;
+  outline-color: #dc2626;
+  outline-offset: -1px;
 }
