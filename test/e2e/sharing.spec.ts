@@ -114,3 +114,14 @@ test('a viewer reads ahead in the whole PDF', async ({ openApp, server }) => {
 
   await expect.poll(() => readCenterColor(app)).toBe('blue');
 });
+
+test('the reader says when a page has only its low-resolution image', async ({ openApp, server }) => {
+  const { app, host } = await joinLiveMeeting({ openApp, server });
+  await app.page.route('**/pages/*/detail', (route) => route.abort());
+  await shareFiles(server, host, await generatePdf());
+
+  await app.getButton('share.readAll').click();
+
+  const reader = getSharedContent(app).frameLocator('iframe');
+  await expect(reader.getByText('Page 1 of 3 · Low resolution. Tap to try again.')).toBeVisible();
+});

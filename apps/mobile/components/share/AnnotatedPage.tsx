@@ -1,7 +1,7 @@
 import { fitViewport, getLabelledStrokes, type PageReference } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { isViewportZoomed } from '@/lib/share/viewportChanges';
+import { isPageMagnified } from '@/lib/share/viewportChanges';
 import { PageImages } from './PageImages';
 import { AuthorLabel, StrokeLayer } from './StrokeLayer';
 import { useDrawing } from './useDrawing';
@@ -19,13 +19,13 @@ export function AnnotatedPage({ page, isDrawing, ...props }: AnnotatedPageProps)
   const { viewport } = props.control;
   const { pageSize, viewSize } = props.layout;
   const transform = useDerivedValue(() => fitViewport(viewport.get(), pageSize, viewSize));
-  const isZoomed = useDerivedValue(() => isViewportZoomed(viewport.get(), { pageSize, viewSize }));
+  const isMagnified = useDerivedValue(() => isPageMagnified(viewport.get(), { pageSize, viewSize }));
   const { gesture, strokes, draft } = useDrawing(page, transform);
   return (
     <ZoomArea
       {...props}
       drawGesture={isDrawing ? gesture : undefined}
-      content={<PageImages page={page} isZoomed={isZoomed} />}
+      content={<PageImages page={page} isMagnified={isMagnified} />}
     >
       {(isDrawing || strokes.length > 0) && (
         <StrokeLayer strokes={strokes} draft={draft} transform={transform} viewSize={viewSize} />

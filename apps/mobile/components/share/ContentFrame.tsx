@@ -5,7 +5,8 @@ import { AppText, Column, IconButton, MeasuredView } from '@/components/ui';
 import { useFormFactor } from '@/hooks/useFormFactor';
 import { colors, radii, sizes, spacing } from '@/lib/theme';
 
-export const PAGE_COUNTER_WIDTH = 68;
+/** Beside the content, the controls wrap after four buttons. The extra pixel allows for rounding. */
+const WRAPPED_CONTROLS_WIDTH = 4 * sizes.touchTarget + 2 * spacing.tiny + 1;
 
 interface ContentFrameProps {
   controls: ReactNode;
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.callTile,
   },
-  shortControls: { flexWrap: 'wrap', width: PAGE_COUNTER_WIDTH + 2 * (sizes.touchTarget + spacing.tiny) + 1 },
+  shortControls: { flexWrap: 'wrap', width: WRAPPED_CONTROLS_WIDTH },
   notices: {
     position: 'absolute',
     top: spacing.small,

@@ -45,21 +45,21 @@ function ImageLayer({
 }
 
 /**
- * The preview, covered by the detail image once that has arrived. A zoomed page needs every pixel of it.
- * A whole page needs a copy that the decoder has reduced, because the GPU drops thin lines when it minifies.
+ * The preview, covered by the detail image once that has arrived. A magnified page needs every pixel of it.
+ * Any other needs a copy that the decoder has reduced, because the GPU drops thin lines when it minifies.
  */
 export function PageImages({
   page,
-  isZoomed,
-}: PageProps & { isZoomed: DerivedValue<boolean> }): ReactElement {
+  isMagnified,
+}: PageProps & { isMagnified: DerivedValue<boolean> }): ReactElement {
   const previewUri = usePageImage(page, 'preview')?.uri;
   const detailUri = usePageImage(page, 'detail')?.uri;
-  const zoomedStyle = useAnimatedStyle(() => ({ opacity: isZoomed.get() ? 1 : 0 }));
+  const magnifiedStyle = useAnimatedStyle(() => ({ opacity: isMagnified.get() ? 1 : 0 }));
   return (
     <>
       <ImageLayer uri={previewUri} allowDownscaling={false} />
       <ImageLayer uri={detailUri} allowDownscaling />
-      <Animated.View style={[StyleSheet.absoluteFill, zoomedStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, magnifiedStyle]}>
         <ImageLayer uri={detailUri} allowDownscaling={false} />
       </Animated.View>
     </>

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Touchable } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { ControlButton, PAGE_COUNTER_WIDTH } from './ContentFrame';
+import { ControlButton } from './ContentFrame';
+
+const PAGE_COUNTER_WIDTH = 68;
 
 export function PageCounter({ item: { pageIndex, pageCount } }: { item: FileShareItem }): ReactElement {
   return (

@@ -20,6 +20,7 @@ export function TitleBar({ icon, title, subtitle, children }: TitleBarProps): Re
           variant="label"
           color="callText"
           numberOfLines={1}
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1.4}
           aria-live="polite"
         >

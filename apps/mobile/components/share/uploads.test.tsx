@@ -117,6 +117,25 @@ it("continues from the server's offset on Retry", async () => {
   expect(app.adapters.files.sendChunk.mock.lastCall[0]).toMatchObject({ offset: 600, length: 400 });
 });
 
+it('sends only the photo that the server has deleted again on Retry', async () => {
+  const { pickFiles, sendChunk } = app.adapters.files;
+  pickFiles.mockResolvedValue([PHOTO, { ...PHOTO, uri: 'file:///cache/2.jpg' }]);
+  await pickFrom('Photos');
+  await screen.findByText(/Preparing…/);
+  app.server.setResponse('POST /uploads', undefined, 201, { location: '/uploads/file-2' });
+  await finishProcessing();
+  await screen.findByText('Photo 2 of 2 · Preparing…');
+  app.server.refuseCommand('share.addFile', 'not_found');
+  app.server.replayEvent('file.state', { id: 'file-2', status: 'ready', errorCode: null });
+  await screen.findByRole('button', { name: 'Retry' });
+  app.server.refuseCommand('share.addFile', undefined);
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(sendChunk).toHaveBeenCalledTimes(3));
+  expect(sendChunk.mock.lastCall[0].uri).toBe('file:///cache/2.jpg');
+});
+
 it.each([
   ['the share stops', 'share.active', { share: null }],
   ['the user changes rooms', 'meeting.snapshot', buildSharingState(null, {}, { roomId: 'room-1' })],

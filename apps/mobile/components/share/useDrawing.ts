@@ -11,7 +11,7 @@ import {
 } from '@xinglin/protocol';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, State, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
@@ -84,8 +84,11 @@ export function useDrawing(page: PageReference, transform: DerivedValue<PageTran
         draftPoints.set([...draftPoints.get(), toPagePoint(transform.get(), [x, y])]);
       }
     })
-    .onFinalize(() => {
-      if (isFingerDown.get() && draftPoints.get().length > 0) {
+    .onFinalize(({ state }) => {
+      if (state === State.CANCELLED) {
+        // The system took the touch, as Android does for its back swipe.
+        draftPoints.set([]);
+      } else if (isFingerDown.get() && draftPoints.get().length > 0) {
         scheduleOnRN(saveStroke, draftPoints.get());
       }
       isFingerDown.set(false);

@@ -23,11 +23,17 @@ const SCRIPT = `
     frame.style.paddingTop = (100 * page.height) / page.width + '%';
     image.alt = caption.textContent = page.label;
     let download = new AbortController();
+    let hasFailed = false;
 
+    // The preview covers the status, so the caption says that the page is not at full resolution.
+    function showNotice(notice) {
+      caption.textContent = notice ? page.label + ' · ' + notice : page.label;
+    }
     function releasePage() {
       download.abort();
       URL.revokeObjectURL(image.src);
       image.removeAttribute('src');
+      showNotice('');
     }
     async function showImage(url, signal) {
       const response = await fetch(url, { headers: reader.headers, signal });
@@ -41,16 +47,22 @@ const SCRIPT = `
       releasePage();
       download = new AbortController();
       const { signal } = download;
+      hasFailed = false;
       status.textContent = reader.loadingText;
       try {
         await showImage(page.previewUrl, signal);
+        showNotice(reader.detailLoadingText);
         await new Promise((resolve) => setTimeout(resolve, DETAIL_DELAY_MS));
         await showImage(page.detailUrl, signal);
+        showNotice('');
       } catch (error) {
-        if (!signal.aborted) status.textContent = reader.failedText;
+        if (signal.aborted) return;
+        hasFailed = true;
+        status.textContent = reader.failedText;
+        if (image.src) showNotice(reader.detailFailedText);
       }
     }
-    frame.onclick = () => status.textContent === reader.failedText && loadPage();
+    figure.onclick = () => hasFailed && loadPage();
     new IntersectionObserver((entries) => (entries.pop().isIntersecting ? loadPage() : releasePage()), {
       rootMargin: '50% 0px',
     }).observe(frame);
@@ -71,6 +83,8 @@ export function buildReaderHtml({ itemId, pageIndex, pages, serverUrl, headers }
     pageIndex,
     loadingText: t('common.loading'),
     failedText: t('files.readerPageFailed'),
+    detailLoadingText: t('files.detailLoading'),
+    detailFailedText: t('files.readerDetailFailed'),
     pages: pages.map(({ width, height }, index) => ({
       width,
       height,

@@ -1,4 +1,4 @@
-import { AppError, assertFileSize, type UploadedFile } from '@xinglin/protocol';
+import { AppError, assertFileSize, hasErrorCode, type UploadedFile } from '@xinglin/protocol';
 import type { Upload } from '@/store/shareSlice';
 import type { ActiveMeeting } from '../meeting/ActiveMeeting';
 import type { PickedFile } from './adapters';
@@ -71,7 +71,16 @@ export async function runUpload(run: UploadRun, upload: Upload): Promise<void> {
     reportChange({ status: 'processing', sentBytes: file.sizeBytes });
     await waitUntilReady(run, fileId);
     assertNotAborted(signal);
-    await meeting.socket.sendCommand('share.addFile', { itemId: upload.id, fileId, roomId: upload.roomId });
+    try {
+      await meeting.socket.sendCommand('share.addFile', { itemId: upload.id, fileId, roomId: upload.roomId });
+    } catch (error) {
+      // The server deletes a file that stays unshared for an hour, so the next attempt has to send it anew.
+      // The earlier files keep their IDs, or the item would get their pages twice.
+      if (hasErrorCode(error, 'not_found')) {
+        reportChange({ fileIds: fileIds.slice(0, fileIndex) });
+      }
+      throw error;
+    }
     assertNotAborted(signal);
   }
 }

@@ -40,8 +40,7 @@ export function startUploadController(
       () => reportChange({ status: 'shared' }),
       (error: unknown) => {
         const errorCode = error instanceof AppError ? error.code : 'internal_error';
-        // The server deletes a file that stays unshared for an hour, so the next attempt has to send it anew.
-        reportChange({ status: 'failed', errorCode, ...(errorCode === 'not_found' && { fileIds: [] }) });
+        reportChange({ status: 'failed', errorCode });
       },
     );
   }

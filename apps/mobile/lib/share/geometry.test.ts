@@ -1,7 +1,7 @@
 import { commandSchemas, fitViewport, FULL_PAGE_VIEWPORT } from '@xinglin/protocol';
 import { isWorkletFunction } from 'react-native-worklets';
 import { buildPathData, compactPoints } from './strokeGeometry';
-import { getZoom, panViewport, zoomViewport } from './viewportChanges';
+import { getZoom, isPageMagnified, panViewport, zoomViewport } from './viewportChanges';
 
 const layout = { pageSize: { width: 2000, height: 2000 }, viewSize: { width: 400, height: 400 } };
 const topLeftQuarter = { x: 0, y: 0, width: 0.5, height: 0.5, rotation: 0 };
@@ -34,6 +34,17 @@ describe('a viewport', () => {
     const viewport = zoomViewport(FULL_PAGE_VIEWPORT, stripLayout, 100, [400, 0]);
 
     expect(commandSchemas['share.setViewport'].fields.viewport.isValidSync(viewport)).toBe(true);
+  });
+});
+
+describe('a whole landscape page in a portrait view', () => {
+  const ecgLayout = { pageSize: { width: 3508, height: 2480 }, viewSize: { width: 390, height: 640 } };
+
+  it.each([
+    [0, false],
+    [90, true],
+  ])('at %i degrees is magnified: %s', (rotation, expected) => {
+    expect(isPageMagnified({ ...FULL_PAGE_VIEWPORT, rotation }, ecgLayout)).toBe(expected);
   });
 });
 

@@ -37,6 +37,12 @@ export function isViewportZoomed(viewport: Viewport, layout: PageLayout): boolea
   return getZoom(viewport, layout) > MAX_WHOLE_PAGE_ZOOM;
 }
 
+/** Whether the page is drawn larger than it is laid out. A quarter turn can cause that without any zoom. */
+export function isPageMagnified(viewport: Viewport, { pageSize, viewSize }: PageLayout): boolean {
+  const layoutWidth = fitViewport(FULL_PAGE_VIEWPORT, pageSize, viewSize).width;
+  return fitViewport(viewport, pageSize, viewSize).width / layoutWidth > MAX_WHOLE_PAGE_ZOOM;
+}
+
 /** Moves the page by a distance in view pixels, up to its edges. */
 export function panViewport(viewport: Viewport, { pageSize, viewSize }: PageLayout, [x, y]: Point): Viewport {
   const transform = fitViewport(viewport, pageSize, viewSize);

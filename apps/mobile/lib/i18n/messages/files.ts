@@ -7,7 +7,7 @@ export const fileMessages = defineMessages({
   camera: { en: 'Take a photo', zh: '拍照' },
   limitsHint: {
     en: 'Up to %{megabytes} MB a file. Photos taken here are not saved to your phone.',
-    zh: '单个文件不超过 %{megabytes} MB。在此拍摄的照片不会存入手机相册。',
+    zh: '单个文件不超过 %{megabytes} MB。拍摄的照片不会存入相册。',
   },
   cameraDeniedTitle: { en: 'Camera access is off', zh: '未开启相机权限' },
   cameraDeniedMessage: {
@@ -34,6 +34,7 @@ export const fileMessages = defineMessages({
   pageLoading: { en: 'Loading the page…', zh: '正在加载页面…' },
   pageFailed: { en: 'This page could not be shown', zh: '无法显示此页' },
   readerPageFailed: { en: 'Could not load. Tap to try again.', zh: '加载失败，点击重试' },
+  readerDetailFailed: { en: 'Low resolution. Tap to try again.', zh: '当前为低清图，点击重试' },
   detailLoading: { en: 'Loading full detail…', zh: '正在加载高清图…' },
   detailFailed: { en: 'Low resolution. Retrying…', zh: '当前为低清图，正在重试…' },
   photoTitle: { en: { one: 'Photo', other: 'Photos' }, zh: '照片' },
