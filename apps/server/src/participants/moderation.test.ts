@@ -108,6 +108,15 @@ describe('Mute all', () => {
     expect(cohost.state.participants.map(({ audioMuted }) => audioMuted)).toEqual([true, false, true]);
   });
 
+  it('tells a participant who is already muted, as during a cellular call', async () => {
+    await guest.sendCommand('participant.setDevices', { audioMuted: true });
+
+    await host.sendCommand('participant.muteAll', {});
+    await flushEvents(guest);
+
+    expect(guest.events.map(({ name }) => name)).toContain('participant.muted');
+  });
+
   it('does not reach another room', async () => {
     await moveToBreakoutRooms(host, [[guest]]);
 

@@ -73,15 +73,15 @@ export async function allowPinning(
   await changeParticipant(context, await getAdmittedParticipant(context, participantId), { canPin });
 }
 
+/** A muted participant is told too, because a microphone that a cellular call paused resumes after that call. */
 async function applyModeratorMute(context: CommandContext, participant: ParticipantRecord): Promise<void> {
-  if (participant.audioMuted) {
-    return;
-  }
   // This comes first, or the client would see a mute that it did not ask for and report its microphone as on.
   await enqueueEvent(context, { participantIds: [participant.id] }, 'participant.muted', {
     moderatorName: context.actor.displayName,
   });
-  await changeParticipant(context, participant, { audioMuted: true });
+  if (!participant.audioMuted) {
+    await changeParticipant(context, participant, { audioMuted: true });
+  }
 }
 
 export async function muteParticipant(context: CommandContext, { participantId }: Target): Promise<void> {
