@@ -1,10 +1,6 @@
 import type { MeetingState } from '@xinglin/protocol';
-import { useEffect } from 'react';
-import { useDispatch } from 'react-redux';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
-import { promoteSpeaker, type VisibleRange } from '@/lib/gallery/promoteSpeaker';
 import { mergeOrders, selectJoinOrder, type DeviceLayout } from '@/lib/gallery/tileOrder';
-import { defaultOrderChanged } from '@/store/gallerySlice';
 import { selectLocalLayout, type LocalLayout } from '@/store/layoutSlice';
 import { useMeetingState } from './useMeetingState';
 import { useAppSelector } from './useStore';
@@ -29,16 +25,4 @@ export function useDraftOrder(): string[] | null {
   return useMeetingState((state) =>
     draftOrder ? mergeOrders(state, draftOrder, selectJoinOrder(state)) : null,
   );
-}
-
-/** Keeps speakers on the first page of the calling view. */
-export function useSpeakerPromotion(range: VisibleRange): void {
-  const dispatch = useDispatch();
-  const gallery = useAppSelector((state) => state.gallery);
-  const nextOrder = useTileLayout((state, layout) => promoteSpeaker(state, layout, gallery, range));
-  useEffect(() => {
-    if (nextOrder) {
-      dispatch(defaultOrderChanged(nextOrder));
-    }
-  }, [dispatch, nextOrder]);
 }

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { MeasuredView } from '@/components/ui';
 import { useFormFactor } from '@/hooks/useFormFactor';
-import { useSpeakerPromotion, useTileLayout } from '@/hooks/useTileLayout';
+import { useTileLayout } from '@/hooks/useTileLayout';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { selectTileOrder } from '@/lib/gallery/tileOrder';
 import type { Size } from '@/lib/geometry';
+import { SpeakerPromotion } from './SpeakerPromotion';
 import { VideoTile } from './VideoTile';
 
 const PHONE_TILE_SIZE: Size = { width: 122, height: 100 };
@@ -32,32 +33,35 @@ function TileList({
   const [scrolledIndex, setScrolledIndex] = useState(0);
   // A list that becomes shorter does not always report its new offset.
   const firstVisibleIndex = Math.max(0, Math.min(scrolledIndex, participantIds.length - visibleCount));
-  useSpeakerPromotion({ firstVisibleIndex, pageSize: excludedCount + Math.round(area[axis] / stride) });
+  const pageSize = excludedCount + Math.round(area[axis] / stride);
 
   function handleScroll({ contentOffset }: NativeScrollEvent): void {
     setScrolledIndex(Math.floor((isVertical ? contentOffset.y : contentOffset.x) / stride));
   }
 
   return (
-    <FlatList
-      data={participantIds}
-      horizontal={!isVertical}
-      keyExtractor={(participantId) => participantId}
-      getItemLayout={(_data, index) => ({ index, length: stride, offset: stride * index })}
-      windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      showsVerticalScrollIndicator={false}
-      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
-      renderItem={({ item, index }) => (
-        <View style={isVertical ? styles.verticalCell : styles.horizontalCell}>
-          <VideoTile
-            participantId={item}
-            isVisible={index >= firstVisibleIndex && index <= firstVisibleIndex + visibleCount}
-            {...tileSize}
-          />
-        </View>
-      )}
-    />
+    <>
+      <SpeakerPromotion firstVisibleIndex={firstVisibleIndex} pageSize={pageSize} />
+      <FlatList
+        data={participantIds}
+        horizontal={!isVertical}
+        keyExtractor={(participantId) => participantId}
+        getItemLayout={(_data, index) => ({ index, length: stride, offset: stride * index })}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        showsVerticalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        renderItem={({ item, index }) => (
+          <View style={isVertical ? styles.verticalCell : styles.horizontalCell}>
+            <VideoTile
+              participantId={item}
+              isVisible={index >= firstVisibleIndex && index <= firstVisibleIndex + visibleCount}
+              {...tileSize}
+            />
+          </View>
+        )}
+      />
+    </>
   );
 }
 

@@ -4,7 +4,7 @@ import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-nativ
 import { scheduleOnRN } from 'react-native-worklets';
 import { MeasuredView } from '@/components/ui';
 import { useFormFactor } from '@/hooks/useFormFactor';
-import { useDraftOrder, useSpeakerPromotion, useTileLayout } from '@/hooks/useTileLayout';
+import { useDraftOrder, useTileLayout } from '@/hooks/useTileLayout';
 import { splitIntoChunks } from '@/lib/collections';
 import { getPageSize, TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { selectTileOrder } from '@/lib/gallery/tileOrder';
@@ -12,6 +12,7 @@ import type { Size } from '@/lib/geometry';
 import { EditorBar } from './EditorBar';
 import { EditorOverlay } from './EditorOverlay';
 import { PageIndicator } from './PageIndicator';
+import { SpeakerPromotion } from './SpeakerPromotion';
 import { TileGrid } from './TileGrid';
 
 // A finger that moves slightly during a long press must not start a swipe.
@@ -31,7 +32,6 @@ export function Gallery(): ReactElement {
   const pages = splitIntoChunks(draftOrder ?? tileOrder, pageSize);
   const [pageIndex, setPageIndex] = useState(0);
   const range = { firstVisibleIndex: pageIndex * pageSize, pageSize };
-  useSpeakerPromotion(range);
   // When its page disappears, the carousel moves to the last one without reporting it.
   if (pageIndex > 0 && pageIndex >= pages.length) {
     setPageIndex(pages.length - 1);
@@ -56,6 +56,7 @@ export function Gallery(): ReactElement {
 
   return (
     <>
+      <SpeakerPromotion {...range} />
       {draftOrder && <EditorBar draftOrder={draftOrder} />}
       <MeasuredView style={styles.area}>
         {(size) => (

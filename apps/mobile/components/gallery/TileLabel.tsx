@@ -7,23 +7,34 @@ import { t } from '@/lib/i18n';
 import { formatParticipantName } from '@/lib/participants/roster';
 import { colors, spacing } from '@/lib/theme';
 
+// A narrower tile has space for the name alone.
+const MIN_FULL_LABEL_TILE_WIDTH = 150;
+
 interface TileLabelProps {
   participant: Participant;
+  tileWidth: number;
   isSpeaking: boolean;
   /** A screen reader's alternative to the long press on the tile. */
   onOpenMenu: () => void;
 }
 
-export function TileLabel({ participant, isSpeaking, onOpenMenu }: TileLabelProps): ReactElement {
+function formatLabel(participant: Participant, selfId: string, isCompact: boolean): string {
+  const { id, displayName, role } = participant;
+  if (id === selfId) {
+    return isCompact ? t('chat.you') : formatParticipantName(participant, selfId);
+  }
+  return isCompact || role === 'guest' ? displayName : `${displayName} · ${t(`participants.${role}`)}`;
+}
+
+export function TileLabel({ participant, tileWidth, isSpeaking, onOpenMenu }: TileLabelProps): ReactElement {
   const selfId = useActiveMeeting().grant.participantId;
-  const name = formatParticipantName(participant, selfId);
-  const showsRole = participant.role !== 'guest' && participant.id !== selfId;
+  const isCompact = tileWidth < MIN_FULL_LABEL_TILE_WIDTH;
   return (
-    <View style={styles.anchor}>
+    <View style={[styles.anchor, isCompact && styles.compactAnchor]}>
       <View
         accessible
         accessibilityActions={[{ name: 'openMenu', label: t('gallery.tileOptions') }]}
-        style={styles.label}
+        style={[styles.label, isCompact && styles.compactLabel]}
         onAccessibilityAction={onOpenMenu}
       >
         {participant.audioMuted ? (
@@ -37,7 +48,7 @@ export function TileLabel({ participant, isSpeaking, onOpenMenu }: TileLabelProp
           />
         )}
         <AppText variant="badge" color="callText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {showsRole ? `${name} · ${t(`participants.${participant.role}`)}` : name}
+          {formatLabel(participant, selfId, isCompact)}
         </AppText>
       </View>
     </View>
@@ -62,4 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: spacing.small,
     backgroundColor: colors.callOverlay,
   },
+  compactAnchor: { left: spacing.tiny, right: spacing.tiny, bottom: spacing.tiny },
+  compactLabel: { paddingHorizontal: 6 },
 });

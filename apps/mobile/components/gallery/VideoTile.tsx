@@ -10,6 +10,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useCameraStream } from '@/hooks/useCameraStream';
 import { useParticipant } from '@/hooks/useMeetingState';
 import { useAppSelector, useStoreValue } from '@/hooks/useStore';
+import { getVideoFit } from '@/lib/gallery/tileGeometry';
 import { showTileMenu } from '@/lib/gallery/tileMenu';
 import { colors } from '@/lib/theme';
 import { TileFrame } from './TileFrame';
@@ -58,14 +59,25 @@ export const VideoTile = memo(function VideoTile({
         style={[styles.tile, { width, height }]}
       >
         {stream ? (
-          <VideoView stream={stream} width={width} height={height} fit="cover" isMirrored={isMirrored} />
+          <VideoView
+            stream={stream}
+            width={width}
+            height={height}
+            fit={getVideoFit({ width, height })}
+            isMirrored={isMirrored}
+          />
         ) : (
           <Avatar name={participant.displayName} size={Math.min(MAX_AVATAR_SIZE, height * 0.4)} isSolid />
         )}
         <TileConnection participantId={participantId} />
         <TileReaction participantId={participantId} />
         <TileFrame width={width} height={height} isSpeaking={isSpeaking} />
-        <TileLabel participant={participant} isSpeaking={isSpeaking} onOpenMenu={openMenu} />
+        <TileLabel
+          participant={participant}
+          tileWidth={width}
+          isSpeaking={isSpeaking}
+          onOpenMenu={openMenu}
+        />
         <TileMarks participantId={participantId} />
       </View>
     </GestureDetector>

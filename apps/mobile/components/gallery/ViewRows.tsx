@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
-import { ActionRow } from '@/components/ui';
+import { ActionRow, Divider } from '@/components/ui';
 import { useIsModerator, useMeetingState } from '@/hooks/useMeetingState';
 import { useAppSelector } from '@/hooks/useStore';
 import { useTileLayout } from '@/hooks/useTileLayout';
@@ -33,21 +33,32 @@ export function ViewRows(): ReactElement {
         title={t(`gallery.${otherMode}View`)}
         onPress={() => changeView(viewModeChanged(otherMode))}
       />
-      {(isModerator || allowOwnLayout) && <EditLayoutRow />}
+      {(isModerator || allowOwnLayout) && (
+        <>
+          <Divider />
+          <EditLayoutRow />
+        </>
+      )}
       {hasOwnOrder && (
-        <ActionRow
-          icon="rotate-ccw"
-          title={t('layout.resetOwn')}
-          hint={t('layout.resetOwnHint')}
-          onPress={() => changeView(localLayoutChanged({ meetingId, ownOrder: [] }))}
-        />
+        <>
+          <Divider />
+          <ActionRow
+            icon="rotate-ccw"
+            title={t('layout.resetOwn')}
+            hint={t('layout.resetOwnHint')}
+            onPress={() => changeView(localLayoutChanged({ meetingId, ownOrder: [] }))}
+          />
+        </>
       )}
       {hasPins && (
-        <ActionRow
-          icon="bookmark"
-          title={t('gallery.unpinAll')}
-          onPress={() => changeView(localLayoutChanged({ meetingId, pinnedIds: [] }))}
-        />
+        <>
+          <Divider />
+          <ActionRow
+            icon="bookmark"
+            title={t('gallery.unpinAll')}
+            onPress={() => changeView(localLayoutChanged({ meetingId, pinnedIds: [] }))}
+          />
+        </>
       )}
     </>
   );

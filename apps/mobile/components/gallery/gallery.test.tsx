@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { expectPayloads } from '../../../../test/app/commands';
 import { pressButton, setUpApp } from '../../../../test/app/setUpApp';
 import { buildMeeting, buildMeetingState, buildParticipant } from '../../../../test/support/builders';
 
@@ -15,10 +16,6 @@ function buildCall({ role = 'guest', settings = {}, ...fields } = {}) {
 function expectTiles(expectedIds) {
   const listIds = () => screen.getAllByLabelText(/^Dr \w$/).map((tile) => tile.props['aria-label'].at(-1));
   return waitFor(() => expect(listIds().join('')).toBe(expectedIds));
-}
-
-function expectLastCommand(name, payload) {
-  return waitFor(() => expect(app.server.commands.at(-1)).toEqual({ name, payload }));
 }
 
 /** Uses the screen reader's action. */
@@ -104,7 +101,7 @@ describe('the spotlight', () => {
     await openTileMenu('Dr D');
     await pressButton('Spotlight');
 
-    await expectLastCommand('spotlight.set', { participantId: 'D', spotlighted: true });
+    await expectPayloads(app.server, 'spotlight.set', [{ participantId: 'D', spotlighted: true }]);
   });
 
   it('is cleared from Host Controls', async () => {
@@ -114,7 +111,7 @@ describe('the spotlight', () => {
     await pressButton(/^Host controls/i);
     await pressButton('Clear spotlight');
 
-    await expectLastCommand('spotlight.clear', {});
+    await expectPayloads(app.server, 'spotlight.clear', [{}]);
   });
 });
 
@@ -127,7 +124,7 @@ describe('edit-layout mode', () => {
 
     await pressButton('Deploy layout');
 
-    await expectLastCommand('layout.deploy', { order: [...'DBACEF'] });
+    await expectPayloads(app.server, 'layout.deploy', [{ order: [...'DBACEF'] }]);
   });
 
   it('keeps the draft when Deploy fails', async () => {

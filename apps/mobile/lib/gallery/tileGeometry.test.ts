@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { groupByKey } from '../collections';
-import { findNearestCellIndex, layOutTiles, TILE_GAP } from './tileGeometry';
+import { findNearestCellIndex, getVideoFit, layOutTiles, TILE_GAP } from './tileGeometry';
 
 const AREAS = {
   'an upright phone': { width: 378, height: 680 },
   'a sideways phone': { width: 832, height: 250 },
   'an upright tablet': { width: 808, height: 1020 },
   'a sideways tablet': { width: 1168, height: 660 },
+  'a sideways tablet with its side panel open': { width: 822, height: 660 },
 };
 
 const layOut = (tileCount, area) => layOutTiles([...'abcdefghi'.slice(0, tileCount)], area);
@@ -23,10 +24,19 @@ it.each([
   [3, 'a sideways tablet', [3]],
   [9, 'an upright tablet', [3, 3, 3]],
   [9, 'a sideways tablet', [4, 5]],
+  [9, 'a sideways tablet with its side panel open', [3, 3, 3]],
 ])('lays out %i tiles on %s in rows of %j', (tileCount, areaName, expectedRowLengths) => {
   const rows = groupByKey(layOut(tileCount, AREAS[areaName]), ({ frame }) => String(frame.top));
 
   expect([...rows.values()].map((row) => row.length)).toEqual(expectedRowLengths);
+});
+
+it.each([
+  ['an upright phone', 'cover'],
+  ['a sideways phone', 'contain'],
+  ['a sideways tablet', 'contain'],
+])('fits the video of a single tile on %s with %s', (areaName, expectedFit) => {
+  expect(getVideoFit(AREAS[areaName])).toBe(expectedFit);
 });
 
 it('leaves no empty cell', () => {

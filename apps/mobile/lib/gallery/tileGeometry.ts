@@ -5,6 +5,7 @@ const PHONE_PAGE_SIZE = 4;
 const TABLET_PAGE_SIZE = 9;
 // Slightly upright, because a wide tile cuts off the head in the video from an upright phone.
 const TARGET_ASPECT_RATIO = 0.9;
+const MAX_COVER_ASPECT_RATIO = 1.7;
 
 export interface TileCell {
   participantId: string;
@@ -13,6 +14,14 @@ export interface TileCell {
 
 export function getPageSize(isTablet: boolean): number {
   return isTablet ? TABLET_PAGE_SIZE : PHONE_PAGE_SIZE;
+}
+
+/**
+ * Covering a wide tile would leave only the middle third of the video from an upright phone. Contained, that
+ * video is complete, and a 16:9 one still has nearly the tile's height.
+ */
+export function getVideoFit({ width, height }: Size): 'cover' | 'contain' {
+  return width / height > MAX_COVER_ASPECT_RATIO ? 'contain' : 'cover';
 }
 
 /** How far the most distorted tile is from `TARGET_ASPECT_RATIO`. */

@@ -15,8 +15,8 @@ export const galleryMessages = defineMessages({
     en: 'Pinned. The tile moves forward once the layout is released.',
     zh: '已固定，取消同步布局后该画面将排在前面。',
   },
-  spotlight: { en: 'Spotlight', zh: '设为焦点画面' },
-  removeSpotlight: { en: 'Remove spotlight', zh: '取消焦点画面' },
-  spotlighted: { en: 'In the spotlight', zh: '焦点画面' },
+  spotlight: { en: 'Spotlight', zh: '设为焦点视频' },
+  removeSpotlight: { en: 'Remove spotlight', zh: '取消焦点视频' },
+  spotlighted: { en: 'In the spotlight', zh: '焦点视频' },
   alone: { en: 'You are the only one here', zh: '目前只有您一人' },
 });

@@ -19,13 +19,13 @@ export const layoutMessages = defineMessages({
   deployed: { en: 'Everyone now sees this order', zh: '布局已同步给所有人' },
   release: { en: 'Release layout', zh: '取消同步布局' },
   releaseHint: { en: 'Everyone sees the same order until then', zh: '当前所有人的画面顺序相同' },
-  clearSpotlight: { en: 'Clear spotlight', zh: '清除焦点画面' },
+  clearSpotlight: { en: 'Clear spotlight', zh: '清除焦点视频' },
   spotlightHint: { en: 'Hold a tile to spotlight it', zh: '长按画面可设为焦点' },
-  spotlightCount: { en: '%{count} in the spotlight', zh: '已设置 %{count} 个焦点画面' },
+  spotlightCount: { en: '%{count} in the spotlight', zh: '已设置 %{count} 个焦点视频' },
 });
 
 export const layoutErrorMessages = defineMessages({
   pin_limit_exceeded: { en: 'Up to %{maxCount}', zh: '最多固定 %{maxCount} 人' },
   pinning_not_allowed: { en: 'The host has not allowed pinning', zh: '主持人未允许固定画面' },
-  spotlight_limit_exceeded: { en: 'Up to %{maxCount}', zh: '最多设置 %{maxCount} 个焦点画面' },
+  spotlight_limit_exceeded: { en: 'Up to %{maxCount}', zh: '最多设置 %{maxCount} 个焦点视频' },
 });
