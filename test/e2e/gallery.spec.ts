@@ -72,6 +72,7 @@ test('check 7: Deploy and release layout', async ({ openApp, server }) => {
   await host.tapToolbarButton('call.more');
   await host.getButton('hostControls.title').click();
   await host.getButton('layout.release').click();
+  await host.getButton('common.close').click();
 
   await expectTiles(guest, [HOST, 'Dr Lin', 'Guest 1', 'Guest 2']);
   await expectTiles(host, ['Guest 1', HOST, 'Guest 2', 'Dr Lin']);

@@ -16,7 +16,7 @@ export function CallScreen(): ReactElement {
       <StatusBar style="light" />
       <CallHeader />
       <CallBanners />
-      <Column isFlexible>
+      <SheetPanelHost>
         <Row isFlexible align="stretch">
           <Column isFlexible>
             <Stage />
@@ -24,8 +24,7 @@ export function CallScreen(): ReactElement {
           <SidePanelHost />
         </Row>
         <Toolbar />
-        <SheetPanelHost />
-      </Column>
+      </SheetPanelHost>
     </SafeAreaView>
   );
 }

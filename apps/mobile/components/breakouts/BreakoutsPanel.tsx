@@ -4,6 +4,7 @@ import { PanelFooter, panelStyles } from '@/components/call/PanelBody';
 import { Button, MessageCard, Row } from '@/components/ui';
 import { useCommand } from '@/hooks/useCommand';
 import { useFormFactor } from '@/hooks/useFormFactor';
+import { useIsKeyboardCompact } from '@/hooks/useIsKeyboardCompact';
 import { useMeetingState } from '@/hooks/useMeetingState';
 import { showDialog } from '@/lib/dialogs';
 import { t } from '@/lib/i18n';
@@ -68,11 +69,12 @@ export function BreakoutsPanel(): ReactElement {
   const status = useMeetingState(({ breakout }) => breakout?.status ?? null);
   // On a phone held sideways, a footer would leave no height for the rooms.
   const { isShort } = useFormFactor();
+  const isKeyboardCompact = useIsKeyboardCompact();
   const button = <NextStepButton status={status} />;
   return (
     <>
       <RoomList status={status}>
-        {isShort && <Row>{button}</Row>}
+        {isShort && !isKeyboardCompact && <Row>{button}</Row>}
         {status === 'open' || status === 'closing' ? <BroadcastForm /> : <DraftSettings />}
         {status === null && (
           <MessageCard icon="columns" title={t('breakouts.emptyTitle')} message={t('breakouts.emptyHint')} />

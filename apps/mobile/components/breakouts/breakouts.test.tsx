@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { expectPayloads } from '../../../../test/app/commands';
 import { fillField, pressButton, setUpApp } from '../../../../test/app/setUpApp';
 import { buildMeetingState, buildParticipant } from '../../../../test/support/builders';
 
@@ -24,17 +25,13 @@ async function openPanel(breakout) {
   await pressButton('Breakout rooms');
 }
 
-function expectLastCommand(name, payload) {
-  return waitFor(() => expect(app.server.commands.at(-1)).toEqual({ name, payload }));
-}
-
 describe('the banner', () => {
   it('joins the assigned room', async () => {
     await joinCall(buildBreakout('open'), { breakoutRoomId: 'room-2' });
 
     await pressButton('Join room 2');
 
-    await expectLastCommand('breakout.join', { roomId: 'room-2' });
+    await expectPayloads(app.server, 'breakout.join', [{ roomId: 'room-2' }]);
   });
 
   it('returns a member to the main room', async () => {
@@ -42,7 +39,7 @@ describe('the banner', () => {
 
     await pressButton('Return to main room');
 
-    await expectLastCommand('breakout.join', { roomId: null });
+    await expectPayloads(app.server, 'breakout.join', [{ roomId: null }]);
   });
 
   it('clears an ignored prompt on Close', async () => {
@@ -94,7 +91,7 @@ describe('the Breakouts panel', () => {
     await pressButton('Dr Zhao');
     await pressButton('Room 2');
 
-    await expectLastCommand('breakout.assign', { participantId: 'b', roomId: 'room-2' });
+    await expectPayloads(app.server, 'breakout.assign', [{ participantId: 'b', roomId: 'room-2' }]);
   });
 
   it('lets a moderator visit a room', async () => {
@@ -102,7 +99,7 @@ describe('the Breakouts panel', () => {
 
     await pressButton('Join room 2');
 
-    await expectLastCommand('breakout.join', { roomId: 'room-2' });
+    await expectPayloads(app.server, 'breakout.join', [{ roomId: 'room-2' }]);
   });
 
   it('sends a broadcast', async () => {
@@ -111,7 +108,7 @@ describe('the Breakouts panel', () => {
     await fillField('Broadcast message', ' 还剩五分钟 ');
     await pressButton('Send to all rooms');
 
-    await expectLastCommand('breakout.broadcast', { text: '还剩五分钟' });
+    await expectPayloads(app.server, 'breakout.broadcast', [{ text: '还剩五分钟' }]);
   });
 
   it('keeps a broadcast that is too long, and names the limit', async () => {

@@ -6,12 +6,18 @@ import { InterruptionBanner } from '@/components/devices/InterruptionBanner';
 import { PermissionBanner } from '@/components/devices/PermissionBanner';
 import { ArrivalBanner } from '@/components/participants/ArrivalBanner';
 import { ShareBanner } from '@/components/share/ShareBanner';
+import { useIsKeyboardCompact } from '@/hooks/useIsKeyboardCompact';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 
 /** The notices and prompts above the stage, most urgent first. Each renders nothing while it does not apply. */
 export function CallBanners(): ReactElement {
+  const isKeyboardCompact = useIsKeyboardCompact();
   return (
-    <ScrollView bounces={false} style={styles.scroller} contentContainerStyle={styles.banners}>
+    <ScrollView
+      bounces={false}
+      style={[styles.scroller, isKeyboardCompact && styles.hidden]}
+      contentContainerStyle={styles.banners}
+    >
       <ConnectionBanner />
       <InterruptionBanner />
       <ShareBanner />
@@ -24,5 +30,7 @@ export function CallBanners(): ReactElement {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
+  // Still mounted, so that a dismissed banner stays dismissed.
+  hidden: { display: 'none' },
   banners: { gap: TILE_GAP, paddingHorizontal: TILE_GAP, paddingBottom: TILE_GAP },
 });

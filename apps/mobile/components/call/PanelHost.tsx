@@ -1,21 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  useKeyboardState,
-  useReanimatedKeyboardAnimation,
-} from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { AppText, Column, IconButton, Row, Sheet } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useFormFactor } from '@/hooks/useFormFactor';
+import { useIsKeyboardCompact } from '@/hooks/useIsKeyboardCompact';
 import { useIsModerator } from '@/hooks/useMeetingState';
 import { useAppSelector } from '@/hooks/useStore';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { t } from '@/lib/i18n';
-import { colors, radii, sizes, spacing } from '@/lib/theme';
+import { colors, radii, shadows, sizes, spacing } from '@/lib/theme';
 import { panelClosed } from '@/store/callSlice';
 import { PANELS, type PanelDefinition } from './panels';
 
@@ -33,14 +30,11 @@ function useOpenPanel(placement: 'side' | 'sheet'): PanelDefinition | null {
 function Panel({ titleKey, Content }: PanelDefinition): ReactElement {
   const dispatch = useDispatch();
   const closePanel = (): void => void dispatch(panelClosed());
-  const { isShort } = useFormFactor();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  // Above the keyboard, a phone held sideways has room for the header or for a field, not for both.
-  const isHeaderHidden = isShort && isKeyboardVisible;
+  const isKeyboardCompact = useIsKeyboardCompact();
   useBackButton(closePanel);
   return (
-    <Column role="region" aria-label={t(titleKey)} style={styles.panel}>
-      {!isHeaderHidden && (
+    <Column role="region" aria-label={t(titleKey)} style={styles.panel} onAccessibilityEscape={closePanel}>
+      {!isKeyboardCompact && (
         <Row gap="medium" justify="space-between" style={styles.header}>
           <AppText variant="sheetTitle" numberOfLines={1}>
             {t(titleKey)}
@@ -77,21 +71,29 @@ function SheetBottomInset(): ReactElement {
   return <Animated.View style={style} />;
 }
 
-export function SheetPanelHost(): ReactElement | null {
+/** The sheet covers `children`, which screen readers cannot reach while it is open. */
+export function SheetPanelHost({ children }: { children: ReactNode }): ReactElement {
   const dispatch = useDispatch();
   const panel = useOpenPanel('sheet');
   return (
-    panel && (
-      <Sheet key={panel.titleKey} height={panel.height} onClose={() => dispatch(panelClosed())}>
-        <Panel {...panel} />
-        <SheetBottomInset />
-      </Sheet>
-    )
+    <Column isFlexible>
+      {/* Not collapsable, so that a change of `aria-hidden` does not reparent the video views. */}
+      <Column isFlexible collapsable={false} aria-hidden={panel !== null}>
+        {children}
+      </Column>
+      {panel && (
+        <Sheet key={panel.titleKey} height={panel.height} onClose={() => dispatch(panelClosed())}>
+          <Panel {...panel} />
+          <SheetBottomInset />
+        </Sheet>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, flexShrink: 1 },
+  // Content that does not fit above the keyboard overflows at the top, which keeps the chat field in view.
+  panel: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
   header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.small },
   sidePanel: {
     width: sizes.sidePanel,
@@ -103,5 +105,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   // A panel that is open for a moment covers a corner of the stage instead of rearranging it.
-  floatingPanel: { position: 'absolute', right: 0, bottom: 0, maxHeight: '97%' },
+  floatingPanel: { position: 'absolute', right: 0, bottom: 0, maxHeight: '97%', boxShadow: shadows.raised },
 });

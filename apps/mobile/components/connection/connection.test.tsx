@@ -70,6 +70,7 @@ describe('audio-only mode', () => {
     await waitFor(() => expect(countVideos()).toBe(2));
     await pressButton('More');
     fireEvent(await screen.findByRole('switch', { name: 'Audio-only mode' }), 'valueChange', true);
+    fireEvent.press(within(screen.getByLabelText('More')).getByRole('button', { name: 'Close' }));
   }
 
   it('stops all camera video', async () => {

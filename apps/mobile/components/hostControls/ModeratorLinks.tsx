@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
-import { ActionRow, Card } from '@/components/ui';
+import { ActionRow, Card, Divider } from '@/components/ui';
 import { useIsModerator } from '@/hooks/useMeetingState';
 import { t } from '@/lib/i18n';
 import { panelOpened } from '@/store/callSlice';
@@ -20,6 +20,7 @@ export function ModeratorLinks(): ReactElement | null {
         title={t('hostControls.title')}
         onPress={() => dispatch(panelOpened('hostControls'))}
       />
+      <Divider />
       <ActionRow
         hasChevron
         icon="columns"

@@ -49,6 +49,7 @@ it("shares nothing when the system's prompt is declined", async () => {
   await chooseScreen();
 
   await waitFor(() => expect(capture.captureScreen).toHaveBeenCalled());
+  await pressButton('Close');
   // A later command arrives after any that the prompt would have caused.
   await pressButton('Mute');
   await waitFor(() => expect(app.server.commands.at(-1).payload).toEqual({ audioMuted: true }));

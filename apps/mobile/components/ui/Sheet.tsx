@@ -31,7 +31,7 @@ function Background({ style }: Pick<ViewProps, 'style'>): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop(props: BottomSheetBackdropProps & { opacity?: number }): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
@@ -43,6 +43,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       accessibilityHint=""
     />
   );
+}
+
+/** Hides the fragments of video that would show at the rounded corners of a full sheet. */
+function OpaqueBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} opacity={1} style={[props.style, styles.opaqueBackdrop]} />;
 }
 
 /** A bottom sheet over its parent, open while mounted. Only the handle drags it, so its content may use gestures. */
@@ -60,7 +65,7 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
           animationConfigs={ANIMATION_CONFIG}
           handleComponent={Handle}
           backgroundComponent={Background}
-          backdropComponent={Backdrop}
+          backdropComponent={height === 'full' ? OpaqueBackdrop : Backdrop}
           onClose={onClose}
           style={{ marginHorizontal: Math.max(area.width - sizes.formWidth, 0) / 2 }}
         >
@@ -77,6 +82,7 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0 },
+  opaqueBackdrop: { backgroundColor: colors.callBackground },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleBar: { width: 48, height: 5, borderRadius: radii.round, backgroundColor: colors.inputBorder },
   background: {
