@@ -1,5 +1,5 @@
 import { selectSelf } from '@xinglin/protocol';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ActiveMeetingContext } from '@/context/ActiveMeetingContext';
 import { useServices } from '@/context/ServicesContext';
 import { useMeetingState } from '@/hooks/useMeetingState';
@@ -9,7 +9,8 @@ import { PrejoinScreen } from './PrejoinScreen';
 import { WaitingScreen } from './WaitingScreen';
 
 function CurrentScreen(): ReactElement {
-  switch (useMeetingState((state) => selectSelf(state).state)) {
+  // A deferred render of the call screen yields to the media negotiation that admission starts.
+  switch (useDeferredValue(useMeetingState((state) => selectSelf(state).state))) {
     case 'prejoin':
       return <PrejoinScreen />;
     case 'waiting':

@@ -4,6 +4,7 @@ import { formatMeetingNumber } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
 import { AppText, Button, Card, Column, ErrorBanner, IconButton, IconDisc, Row } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
+import { useFormFactor } from '@/hooks/useFormFactor';
 import { useStoreValue } from '@/hooks/useStore';
 import type { SavedParticipation } from '@/lib/connection/ParticipationStorage';
 import { returnToMeeting } from '@/lib/connection/returnToMeeting';
@@ -12,6 +13,8 @@ import { t } from '@/lib/i18n';
 function SavedMeetingCard({ saved }: { saved: SavedParticipation }): ReactElement {
   const services = useServices();
   const resume = useMutation({ mutationFn: () => returnToMeeting(services, saved) });
+  const { isTablet, isLandscape } = useFormFactor();
+  const isWide = isTablet || isLandscape;
   const { title, number } = saved.grant.meeting;
 
   function dismissCard(): void {
@@ -19,6 +22,9 @@ function SavedMeetingCard({ saved }: { saved: SavedParticipation }): ReactElemen
     services.participationStorage.clearParticipation();
   }
 
+  const returnButton = (
+    <Button label={t('connection.returnAction')} isLoading={resume.isPending} onPress={resume.mutate} />
+  );
   return (
     <Card gap="medium">
       <Row gap="medium">
@@ -32,10 +38,11 @@ function SavedMeetingCard({ saved }: { saved: SavedParticipation }): ReactElemen
             {formatMeetingNumber(number)}
           </AppText>
         </Column>
+        {isWide && returnButton}
         <IconButton icon="x" variant="text" label={t('connection.dismissReturn')} onPress={dismissCard} />
       </Row>
       {resume.error && <ErrorBanner error={resume.error} onRetry={resume.mutate} />}
-      <Button label={t('connection.returnAction')} isLoading={resume.isPending} onPress={resume.mutate} />
+      {!isWide && returnButton}
     </Card>
   );
 }
