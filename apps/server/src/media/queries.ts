@@ -1,5 +1,5 @@
 import type { Queryable, Transaction } from '../database/pool';
-import { buildSelectList, queryOptionalRow, queryRow, type ColumnMap } from '../database/sql';
+import { buildSelectList, queryOptionalRow, queryRow, queryRows, type ColumnMap } from '../database/sql';
 import type { MediaHandles, MediaSessionRecord } from './MediaServer';
 
 const SESSION_FIELDS = buildSelectList({
@@ -62,6 +62,18 @@ export function findMediaSession(
     database,
     `SELECT ${SESSION_FIELDS} FROM media_sessions WHERE participant_id = $1`,
     [participantId],
+  );
+}
+
+export function listSessionsOnOtherInstances(
+  transaction: Transaction,
+  meetingId: string,
+  instanceId: string,
+): Promise<MediaSessionRecord[]> {
+  return queryRows(
+    transaction,
+    `SELECT ${SESSION_FIELDS} FROM media_sessions WHERE meeting_id = $1 AND instance_id <> $2`,
+    [meetingId, instanceId],
   );
 }
 

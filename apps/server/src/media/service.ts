@@ -5,7 +5,12 @@ import { getParticipant, type ParticipantRecord } from '../participants/queries'
 import type { Connection } from '../realtime/Connection';
 import type { MeetingContext } from '../realtime/context';
 import type { MediaSessionRecord } from './MediaServer';
-import { deleteMediaSession, insertMediaSession, selectInstanceId } from './queries';
+import {
+  deleteMediaSession,
+  insertMediaSession,
+  listSessionsOnOtherInstances,
+  selectInstanceId,
+} from './queries';
 
 declare module '../jobs/job' {
   interface JobPayloads {
@@ -53,6 +58,10 @@ export async function reserveMediaSession(
     }
     const instanceId = await selectInstanceId(context.transaction, meetingId, availableIds);
     await revokeMediaSession(context, participantId);
+    // Instances forward nothing to each other, so those still on the meeting's previous one must reconnect.
+    for (const session of await listSessionsOnOtherInstances(context.transaction, meetingId, instanceId)) {
+      await revokeMediaSession(context, session.participantId);
+    }
     return insertMediaSession(context.transaction, { participantId, meetingId, roomId, instanceId });
   });
 }
