@@ -15,11 +15,6 @@ import { QueuedMessageRow } from './QueuedMessageRow';
 /** Within this distance of the newest message the list follows new ones; beyond it the reader keeps their position. */
 const FOLLOW_DISTANCE = 120;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
-/**
- * More rows than the tallest panel shows. With a scroll anchor, the list renders further rows only after a
- * scroll event, which a conversation that fits the panel never sends.
- */
-const INITIAL_ROW_COUNT = 20;
 
 type Entry = ChatMessage | QueuedMessage;
 
@@ -70,7 +65,6 @@ export function MessageList(): ReactElement {
         inverted
         data={entries}
         renderItem={renderEntry}
-        initialNumToRender={INITIAL_ROW_COUNT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         maintainVisibleContentPosition={SCROLL_ANCHOR}
