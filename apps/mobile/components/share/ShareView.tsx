@@ -34,6 +34,10 @@ export function ShareView({
   const [isExpanded, setIsExpanded] = useState(false);
   const [subview, setSubview] = useState<Subview | null>(null);
   const subviewItem = share.items.find(({ id }) => id === subview?.itemId);
+  if (subview && !subviewItem) {
+    // An item that is shared again has the same ID, and would reopen the subview.
+    setSubview(null);
+  }
 
   const expandButton = (
     <ControlButton

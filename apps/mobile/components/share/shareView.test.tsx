@@ -17,6 +17,13 @@ async function joinPresentation(presenterId, fields = {}) {
   await screen.findByLabelText(FIRST_PAGE);
 }
 
+async function openReader() {
+  app.server.setResponse('GET /share-items/labs/pages', { pages: [{ width: 2480, height: 3508 }] });
+  await joinPresentation('other');
+  await pressButton('Read all pages');
+  await screen.findByTestId('html-view');
+}
+
 function expectCommand(name, payload) {
   return waitFor(() => expect(listShareCommands(app)).toMatchObject([{ name, payload }]));
 }
@@ -82,15 +89,22 @@ describe('a viewer', () => {
   });
 
   it('loses the reader when its item is no longer shared', async () => {
-    app.server.setResponse('GET /share-items/labs/pages', { pages: [{ width: 2480, height: 3508 }] });
-    await joinPresentation('other');
-    await pressButton('Read all pages');
-    await screen.findByTestId('html-view');
+    await openReader();
 
     app.server.replayEvent('share.active', { share: buildShare('other', ecgItem) });
 
     await screen.findByLabelText('ECG, page 1 of 1');
     expect(screen.queryByTestId('html-view')).toBeNull();
+  });
+
+  it('follows the presenter when an item that they were reading is shared again', async () => {
+    await openReader();
+    app.server.replayEvent('share.active', { share: buildShare('other', ecgItem) });
+    await screen.findByLabelText('ECG, page 1 of 1');
+
+    app.server.replayEvent('share.active', { share: buildShare('other', buildFileItem(), ecgItem) });
+
+    expect(await screen.findByLabelText(FIRST_PAGE)).toBeOnTheScreen();
   });
 
   it('cannot clear marks', async () => {
