@@ -118,3 +118,16 @@ test('tracks that were cut off in their first frame do not fail the recording', 
 
   expect(video.endMs).toBe(2000);
 });
+
+test("undecodable audio does not take another track's audio with it", async () => {
+  const frames = buildToneFrames(await encodeTone(TONE_FREQUENCY), 0, 0);
+  // An Opus packet of zero frames is invalid.
+  const invalidFrames = frames.map((frame) => ({ ...frame, payloads: [Buffer.of(0xfb, 0)] }));
+
+  const video = await composeTracks(2000, [
+    ['audio-0', serializeMjr('audio', 1000, frames)],
+    ['audio-0', serializeMjr('audio', 1000, invalidFrames)],
+  ]);
+
+  expect(video.listToneIntervals(TONE_FREQUENCY)).toMatchObject([{ startMs: 1000 }]);
+});

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync, statSync, watch } from 'node:fs';
 import { getMeetingDirectory } from '../../../apps/server/src/dataPaths';
 import { getPaths, startRecording, stopRecording, waitForRecording } from '../../support/recordings';
 import { joinAsGuest, startLiveMeeting } from '../../support/scenarios';
@@ -90,6 +90,23 @@ test('killing the job delays the recording and loses none of it', async ({
   const video = await DecodedRecording.load(server, account);
   expectMarkersInSync(video, SIGNATURES.host, interval);
   expect(video.getColor(interval.endMs - 100, POINTS.upperHalf)).toBe('red');
+});
+
+test("a moderator is told when Janus's tracks do not reach the data directory", async ({
+  server,
+  publishMarkers,
+}) => {
+  const { meeting, host } = await startLiveMeeting(server);
+  const { trackDirectory } = getPaths(server, { meetingId: meeting.id, id: await startRecording(host) });
+  // The server sees what it would if Janus wrote to another host's disk.
+  const watcher = watch(trackDirectory, (_event, name) =>
+    rmSync(`${trackDirectory}/${name}`, { force: true }),
+  );
+
+  await publishMarkers(host, SIGNATURES.host);
+
+  await expect.poll(() => host.state.recordingFailure?.reason).toBe('storage_unavailable');
+  watcher.close();
 });
 
 test('Janus stops writing for a participant whose socket is down at the stop', async ({

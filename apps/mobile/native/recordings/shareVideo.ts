@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { VideoShareRequest } from '@/lib/recordings/adapters';
@@ -17,14 +18,28 @@ export function deleteDownloads(): void {
   deleteDirectory(new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME));
 }
 
-export async function shareVideo({ url, fileName, signal, onProgress }: VideoShareRequest): Promise<void> {
-  const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, String(Date.now()));
-  directory.create({ intermediates: true });
+/** An hour of video takes minutes to download, and iOS suspends the download when the screen locks. */
+async function downloadVideo(
+  { url, fileName, signal, onProgress }: VideoShareRequest,
+  directory: Directory,
+): Promise<File> {
+  const keepAwakeTag = directory.uri;
+  void activateKeepAwakeAsync(keepAwakeTag);
   try {
-    const file = await File.downloadFileAsync(url, new File(directory, fileName), {
+    return await File.downloadFileAsync(url, new File(directory, fileName), {
       signal,
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
     });
+  } finally {
+    void deactivateKeepAwake(keepAwakeTag);
+  }
+}
+
+export async function shareVideo(request: VideoShareRequest): Promise<void> {
+  const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, String(Date.now()));
+  directory.create({ intermediates: true });
+  try {
+    const file = await downloadVideo(request, directory);
     await shareAsync(file.uri, { mimeType: 'video/mp4', UTI: 'public.mpeg-4' });
   } catch (error) {
     deleteDirectory(directory);

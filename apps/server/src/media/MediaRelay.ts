@@ -1,6 +1,7 @@
 import { AppError, type MediaNegotiation, type RequestPayloads } from '@xinglin/protocol';
 import pLimit from 'p-limit';
 import type { Services } from '../feature';
+import { enqueueJob } from '../jobs/job';
 import type { Connection } from '../realtime/Connection';
 import { createIceServers } from './iceServers';
 import type {
@@ -133,11 +134,24 @@ export class MediaRelay {
       : this.plan.subscriptions.some((subscription) => subscription.participantId === participantId);
   }
 
+  private failRecording(cause: unknown): void {
+    const { database, logger } = this.services;
+    const { meetingId, state } = this.connection;
+    const recordingId = state.recording?.id;
+    if (recordingId) {
+      logger.error({ error: cause, recordingId }, 'The media server did not write to DATA_DIRECTORY');
+      enqueueJob(database, 'fail_recording', { meetingId, recordingId }).catch((error: unknown) =>
+        logger.error({ error, recordingId }, 'Enqueuing fail_recording failed'),
+      );
+    }
+  }
+
   private createListener(sessionId: string): MediaSessionListener {
     const { connection } = this;
     return {
       onOffer: (offer) => connection.sendSignal('media.offer', { sessionId, offer }),
       onInterrupted: () => connection.sendSignal('media.interrupted', { sessionId }),
+      onRecordingFailed: (error) => this.failRecording(error),
       onSpeaking: (participantId, speaking) => {
         if (this.canHear(participantId)) {
           connection.sendSignal('media.speaking', { participantId, speaking });

@@ -34,6 +34,8 @@ export interface MediaPlan {
 export interface MediaSessionListener {
   onOffer(offer: SubscriberOffer): void;
   onSpeaking(participantId: string, speaking: boolean): void;
+  /** The media server did not create the participant's tracks in the plan's `trackDirectory`. */
+  onRecordingFailed(error: unknown): void;
   /** The controller has stopped working. The session itself may still be resumable. */
   onInterrupted(): void;
 }

@@ -49,9 +49,13 @@ export async function stopRecording(
 }
 
 /** With a `recordingId`, a late command cannot stop a newer recording. */
-export async function stopActiveRecording(context: MeetingContext, recordingId?: string): Promise<void> {
+export async function stopActiveRecording(
+  context: MeetingContext,
+  recordingId?: string,
+  failureReason?: RecordingFailureReason,
+): Promise<void> {
   const recording = await findActiveRecording(context.transaction, context.meeting.id);
   if (recording && (recordingId === undefined || recordingId === recording.id)) {
-    await stopRecording(context, recording);
+    await stopRecording(context, recording, { failureReason });
   }
 }

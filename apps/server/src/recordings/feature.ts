@@ -5,7 +5,7 @@ import { startAutoRecording, stopActiveRecording } from './capture';
 import { closeDisconnectedTracks, deleteRecordingFiles, deleteRecordingSources } from './cleanup';
 import { logPresenceChange, logShareChange } from './eventLog';
 import { recordingCommands } from './events';
-import { monitorRecording } from './monitor';
+import { failRecording, monitorRecording } from './monitor';
 import { processRecording } from './processing';
 import { createRecordingRouter } from './routes';
 import { readRecordingState } from './state';
@@ -22,6 +22,7 @@ export function createRecordingsFeature(services: Services): Feature {
     onMeetingEnded: stopActiveRecording,
     jobs: {
       ...defineJob('monitor_recording', (payload) => monitorRecording(services, payload)),
+      ...defineJob('fail_recording', (payload) => failRecording(services, payload)),
       ...defineJob('close_recording_tracks', (payload) => closeDisconnectedTracks(services, payload)),
       ...defineJob('delete_recording_sources', (payload) => deleteRecordingSources(services, payload)),
       ...defineJob('delete_recording_files', (payload) => deleteRecordingFiles(services, payload)),

@@ -10,6 +10,8 @@ export interface RecordingJobPayload {
 declare module '../jobs/job' {
   interface JobPayloads {
     monitor_recording: RecordingJobPayload;
+    /** Enqueued when the media server has not created a participant's tracks. */
+    fail_recording: RecordingJobPayload;
     close_recording_tracks: RecordingJobPayload;
     process_recording: RecordingJobPayload;
     delete_recording_sources: RecordingJobPayload;

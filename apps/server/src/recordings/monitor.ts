@@ -3,7 +3,7 @@ import type { Services } from '../feature';
 import { hasPassed } from '../lifecycle/deadlines';
 import type { MeetingContext } from '../realtime/context';
 import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
-import { stopRecording } from './capture';
+import { stopActiveRecording, stopRecording } from './capture';
 import { enqueueRecordingJob, type RecordingJobPayload } from './jobs';
 import { NO_LEASE } from './lease';
 import { findLastConnection, findRecording, updateRecording, type RecordingRecord } from './queries';
@@ -83,5 +83,14 @@ export function monitorRecording(
         await checkCapture(services, context, recording);
       }
     })
+    .catch(ignoreDeletedMeeting);
+}
+
+export function failRecording(
+  services: Services,
+  { meetingId, recordingId }: RecordingJobPayload,
+): Promise<void> {
+  return services
+    .runInMeeting(meetingId, (context) => stopActiveRecording(context, recordingId, 'storage_unavailable'))
     .catch(ignoreDeletedMeeting);
 }

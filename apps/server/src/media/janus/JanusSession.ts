@@ -39,7 +39,7 @@ export class JanusSession implements MediaSessionController {
   ) {
     const { sessionId, publisherId, subscriberId } = handles;
     this.sendRoomRequest = (body, jsep) => client.sendPluginRequest(sessionId, publisherId, body, jsep);
-    this.publisher = new JanusPublisher(this.sendRoomRequest, session);
+    this.publisher = new JanusPublisher(this.sendRoomRequest, session, listener);
     this.subscriber = new JanusSubscriber(
       (body, jsep) => client.sendPluginRequest(sessionId, subscriberId, body, jsep),
       session,

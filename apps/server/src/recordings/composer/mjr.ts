@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 // An .mjr file is a sequence of records: an 8-byte tag, a 16-bit body length and the body. The first body is a
 // JSON header. Each later one is an RTP packet, whose tag is `MEET` and the milliseconds since the first packet.
 const RECORD_PREFIX_LENGTH = 10;
+const HEADER_TAG = 'MJR00002';
 const PACKET_TAG = 'MEET';
 const ORIENTATION_EXTENSION_URI = 'urn:3gpp:video-orientation';
 
@@ -36,6 +37,10 @@ async function* readRecords(filePath: string): AsyncGenerator<Buffer> {
   }
 }
 
+function hasTag(record: Buffer, tag: string): boolean {
+  return record.toString('latin1', 0, tag.length) === tag;
+}
+
 function parseHeader(body: Buffer): { startMs: number; orientationExtensionId: number | undefined } {
   const { u, x = {} } = JSON.parse(body.toString()) as MjrHeader;
   const id = Object.keys(x).find((key) => x[key] === ORIENTATION_EXTENSION_URI);
@@ -46,13 +51,13 @@ export async function* readMjrPackets(filePath: string): AsyncGenerator<MjrPacke
   let header: ReturnType<typeof parseHeader> | undefined;
   for await (const record of readRecords(filePath)) {
     const bytes = record.subarray(RECORD_PREFIX_LENGTH);
-    if (!header) {
+    if (!header && hasTag(record, HEADER_TAG)) {
       header = parseHeader(bytes);
-    } else if (record.toString('latin1', 0, PACKET_TAG.length) === PACKET_TAG) {
+    } else if (header && hasTag(record, PACKET_TAG)) {
       const arrivalMs = header.startMs + record.readUInt32BE(PACKET_TAG.length);
       yield { arrivalMs, orientationExtensionId: header.orientationExtensionId, bytes };
     } else {
-      // A failed write has misaligned the remaining records.
+      // A failed write has misaligned the remaining records, or a power failure has zeroed them.
       return;
     }
   }

@@ -2,6 +2,11 @@ import { spawn } from 'node:child_process';
 import { isStorageFull } from '../storage';
 
 const MAX_OUTPUT_LENGTH = 2000;
+const COMMON_FFMPEG_ARGUMENTS = [
+  ['-nostdin', '-loglevel', 'error'],
+  // One participant's undecodable frames must not fail the recording.
+  ['-max_error_rate', '1'],
+];
 
 /** Where a composition's programs run, and the signal that kills them. File names are relative to it. */
 export interface Workspace {
@@ -45,7 +50,7 @@ export async function runProgram(workspace: Workspace, program: string, args: st
 }
 
 export function runFfmpeg(workspace: Workspace, argumentGroups: string[][]): Promise<void> {
-  return runProgram(workspace, 'ffmpeg', ['-nostdin', '-loglevel', 'error', ...argumentGroups.flat()]);
+  return runProgram(workspace, 'ffmpeg', [...COMMON_FFMPEG_ARGUMENTS, ...argumentGroups].flat());
 }
 
 export function formatSeconds(durationMs: number): string {

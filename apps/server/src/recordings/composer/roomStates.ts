@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Stroke } from '@xinglin/protocol';
 import type { RecordingEvent, RecordedPage } from '../RecordingComposer';
 
@@ -38,6 +39,10 @@ export function listPresenceStates(events: RecordingEvent[]): PresenceState[] {
     });
 }
 
+function hasSameContent(state: ShareState, other: ShareState | undefined): boolean {
+  return state.screenPresenterId === other?.screenPresenterId && isDeepStrictEqual(state.page, other?.page);
+}
+
 export function listShareStates(events: RecordingEvent[]): ShareState[] {
   const strokesById = new Map<string, Stroke>();
   const states: ShareState[] = [];
@@ -54,7 +59,9 @@ export function listShareStates(events: RecordingEvent[]): ShareState[] {
       }
     }
   }
-  return states.filter(
-    ({ offsetMs }, index) => (states[index + 1]?.offsetMs ?? Infinity) - offsetMs >= SETTLE_DURATION_MS,
+  // Removing an item that is not shown, for example, logs the same content again.
+  const changes = states.filter((state, index) => !hasSameContent(state, states[index - 1]));
+  return changes.filter(
+    ({ offsetMs }, index) => (changes[index + 1]?.offsetMs ?? Infinity) - offsetMs >= SETTLE_DURATION_MS,
   );
 }

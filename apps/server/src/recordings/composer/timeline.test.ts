@@ -96,6 +96,17 @@ describe('a share', () => {
     expect(listCuts(input, ({ screen }) => screen.startMs)).toEqual([[0, 0]]);
   });
 
+  it('keeps showing an unchanged screen when its share is logged again', () => {
+    const events = [buildScreenShare(0), buildScreenShare(5000)];
+
+    const cuts = listCuts(
+      { events, clips: [buildClip('a', 'screen', 0, 1000)] },
+      ({ screen }) => screen?.startMs,
+    );
+
+    expect(cuts).toEqual([[0, 0]]);
+  });
+
   it('does not show the last frame of an earlier screen share', () => {
     const events = [buildScreenShare(0), buildPageShare(2000, 0), buildScreenShare(6000)];
 

@@ -52,24 +52,22 @@ function findStateAt<State extends { offsetMs: number }>(
   return states.findLast((state) => state.offsetMs <= offsetMs);
 }
 
-function findCameraClip(clips: Clip[], { participantId }: Person, offsetMs: number): Clip | undefined {
+function groupClipsByParticipant(clips: Clip[]): Map<string, Clip[]> {
+  const participantIds = [...new Set(clips.map(({ track }) => track.participantId))];
+  return new Map(participantIds.map((id) => [id, clips.filter(({ track }) => track.participantId === id)]));
+}
+
+function findCameraClip(clips: Clip[], offsetMs: number): Clip | undefined {
   return clips.findLast(
     ({ track, startMs, endMs }) =>
-      track.source === 'camera' &&
-      track.participantId === participantId &&
-      startMs <= offsetMs &&
-      offsetMs < endMs + CAMERA_HOLD_MS,
+      track.source === 'camera' && startMs <= offsetMs && offsetMs < endMs + CAMERA_HOLD_MS,
   );
 }
 
 /** A screen that does not change sends no frames, so its latest clip is shown past its end. */
 function findScreenClip(clips: Clip[], share: ShareState, offsetMs: number): Clip | undefined {
   return clips.findLast(
-    ({ track, startMs, endMs }) =>
-      track.source === 'screen' &&
-      track.participantId === share.screenPresenterId &&
-      startMs <= offsetMs &&
-      endMs > share.offsetMs,
+    ({ track, startMs, endMs }) => track.source === 'screen' && startMs <= offsetMs && endMs > share.offsetMs,
   );
 }
 
@@ -91,20 +89,24 @@ function selectSpeaker(
 export function planTimeline({ durationMs, events, clips, speakerTurns }: TimelineInput): Scene[] {
   const presenceStates = listPresenceStates(events);
   const shareStates = listShareStates(events);
+  // Weak links produce thousands of clips, and planning blocks the event loop that renews the lease.
+  const clipsByParticipant = groupClipsByParticipant(clips);
+  const listClips = (participantId: string): Clip[] => clipsByParticipant.get(participantId) ?? [];
 
   function getPicture(offsetMs: number): Picture {
-    const playing = clips.filter(({ startMs, endMs }) => startMs <= offsetMs && offsetMs < endMs);
     const { present = [], absent = [] } = findStateAt(presenceStates, offsetMs) ?? {};
     // Media outlives the socket.
     const stillSending = absent.filter(({ participantId }) =>
-      playing.some(({ track }) => track.participantId === participantId),
+      listClips(participantId).some(({ startMs, endMs }) => startMs <= offsetMs && offsetMs < endMs),
     );
     const speaker = selectSpeaker([...present, ...stillSending], speakerTurns, offsetMs);
     const share = findStateAt(shareStates, offsetMs);
     return {
       speaker,
-      camera: speaker && findCameraClip(clips, speaker, offsetMs),
-      screen: share && findScreenClip(clips, share, offsetMs),
+      camera: speaker && findCameraClip(listClips(speaker.participantId), offsetMs),
+      screen: share?.screenPresenterId
+        ? findScreenClip(listClips(share.screenPresenterId), share, offsetMs)
+        : undefined,
       page: share?.page,
       isSharing: Boolean(share?.page ?? share?.screenPresenterId),
     };

@@ -67,3 +67,7 @@ it('reads a file that was cut off at any byte', async () => {
 
   expect([...endTimes]).toEqual([undefined, 5040, 5140]);
 });
+
+it('finds no clips in a file that a power failure has zeroed', async () => {
+  expect(await readCameraClips(Buffer.alloc(4096))).toEqual([]);
+});

@@ -107,8 +107,7 @@ export async function encodeScene(
     ]),
   ];
   await runFfmpeg(workspace, [
-    // Frames that packet loss has damaged must not fail the recording.
-    ['-max_error_rate', '1', '-copyts', '-filter_complex_threads', '1'],
+    ['-copyts', '-filter_complex_threads', '1'],
     ['-framerate', String(FRAME_RATE), '-i', background],
     ...layers.map(({ args }) => args),
     ['-filter_complex', graph.join(';'), '-map', `[picture${layers.length}]`],
