@@ -2,7 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { FileSource, PickedFile } from '@/lib/files/adapters';
+import { reserveCacheFile } from './transfers';
 
 const JPEG_QUALITY = 0.85;
 /** Matches the end of a MIME type or of a URI. Phones decode these formats and the server does not. */
@@ -14,8 +16,21 @@ interface Asset {
   name?: string | null;
 }
 
+/** iOS hands over a temporary copy. Copying that again would leave it outside the cache that `clearCache` empties. */
+async function pickDocument(): Promise<Asset[] | null> {
+  const copyToCacheDirectory = Platform.OS === 'android';
+  const { assets } = await getDocumentAsync({ type: ['application/pdf', 'image/*'], copyToCacheDirectory });
+  if (copyToCacheDirectory || !assets?.[0]) {
+    return assets;
+  }
+  const temporaryFile = new File(assets[0].uri);
+  const cacheFile = reserveCacheFile(temporaryFile.extension.slice(1));
+  await temporaryFile.move(cacheFile);
+  return [{ ...assets[0], uri: cacheFile.uri }];
+}
+
 const PICKERS: Record<FileSource, () => Promise<Asset[] | null | undefined>> = {
-  document: async () => (await getDocumentAsync({ type: ['application/pdf', 'image/*'] })).assets,
+  document: pickDocument,
   async library() {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',

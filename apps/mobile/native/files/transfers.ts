@@ -6,7 +6,7 @@ const TRANSFER_DIRECTORY_NAME = 'Sharing';
 /** The Expo modules write their copies of picked files to these directories of the cache. */
 const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
-function reserveCacheFile(extension: string): File {
+export function reserveCacheFile(extension: string): File {
   const directory = new Directory(Paths.cache, TRANSFER_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return new File(directory, `${randomUUID()}.${extension}`);
