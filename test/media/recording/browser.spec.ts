@@ -40,8 +40,6 @@ function replaceDevices({ frequency, color, periodMs, durationMs }) {
 
   navigator.mediaDevices.getUserMedia = async ({ video }) =>
     video ? createCameraStream() : createMicrophoneStream();
-  navigator.mediaDevices.getDisplayMedia = async () =>
-    createVideoStream(0, (context) => Object.assign(context, { fillStyle: 'lime' }).fillRect(0, 0, 960, 540));
 }
 
 async function startRecordedCall({ openApp, server }) {
@@ -94,6 +92,7 @@ test("the app's shared screen is shown beside the speaker", async ({ openApp, se
 
   const video = await DecodedRecording.load(server, account);
 
-  expect(video.getColor(endMs, [100, 360])).toBe('lime');
+  // The portrait screen spans x = 310 to 714, and has no text near its right edge.
+  expect(video.getColor(endMs, [660, 360])).toBe('white');
   expect(video.getColor(endMs, POINTS.sideSpeaker)).toBe('red');
 });
