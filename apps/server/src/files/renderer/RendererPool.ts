@@ -7,7 +7,16 @@ import { RenderError, type TaskInputs, type TaskName, type TaskReply, type TaskR
 const TASK_TIMEOUT_MS = 60_000;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const ENTRY_POINT = new URL('main.ts', import.meta.url);
-const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+// pdf.js precedes the TypeScript loader, which would spend over a second rewriting it. Its worker would
+// otherwise load only with the first document.
+const PRELOADED_MODULES = [
+  'pdfjs-dist/legacy/build/pdf.mjs',
+  'pdfjs-dist/legacy/build/pdf.worker.mjs',
+  'tsx',
+];
+const IMPORT_FLAGS = PRELOADED_MODULES.map(
+  (specifier) => `--import=${pathToFileURL(createRequire(import.meta.url).resolve(specifier)).href}`,
+);
 
 /**
  * Child processes that open uploaded files, so that a crash, a hang or a large allocation never reaches the
@@ -47,7 +56,7 @@ export class RendererPool {
 
   private forkProcess(): ChildProcess {
     const child = fork(ENTRY_POINT, {
-      execArgv: ['--import', TYPESCRIPT_LOADER, '--max-old-space-size=1024'],
+      execArgv: [...IMPORT_FLAGS, '--max-old-space-size=1024'],
       // The process gets none of the server's secrets, and renders alike whatever fonts the host has.
       env: { DISABLE_SYSTEM_FONTS_LOAD: '1', TMPDIR: tmpdir() },
       // The libraries' diagnostics can quote a file's content.
