@@ -35,6 +35,26 @@ describe('planMedia', () => {
     expect(listSubscriptions(plan)).toEqual(['b:microphone']);
   });
 
+  describe("while the screen's tab is inactive", () => {
+    const participants = [{ id: 'a' }, { id: 'b' }];
+    const items = [
+      { id: 'screen', kind: 'screen' },
+      { id: 'file', kind: 'file' },
+    ];
+
+    it('keeps a viewer subscribed to the screen', () => {
+      const share = { presenterId: 'b', activeItemId: 'file', items };
+
+      expect(listSubscriptions(planFor(participants, { share }))).toContain('b:screen');
+    });
+
+    it("blocks the presenter's screen", () => {
+      const share = { presenterId: 'a', activeItemId: 'file', items };
+
+      expect(planFor(participants, { share }).allowedSources).toEqual(['microphone', 'camera']);
+    });
+  });
+
   it('subscribes to the cameras in the demand and no others', () => {
     const videoDemand = [{ participantId: 'c', spatialLayer: 1 }];
 

@@ -34,6 +34,18 @@ function listActiveSources(state: MeetingState, participant: Participant): Media
   return MEDIA_SOURCES.filter((source) => isActive[source]);
 }
 
+/**
+ * Viewers stay subscribed to a screen whose tab is inactive, so that a switch to it needs no negotiation.
+ * They receive nothing meanwhile, because the screen is not among the presenter's `allowedSources`.
+ */
+function listSubscribableSources(state: MeetingState, participant: Participant): MediaSource[] {
+  const { share } = state;
+  const devices = listActiveSources(state, participant).filter((source) => source !== 'screen');
+  const hasScreenItem =
+    share?.presenterId === participant.id && share.items.some(({ kind }) => kind === 'screen');
+  return hasScreenItem ? [...devices, 'screen'] : devices;
+}
+
 /** Predicting the first page starts video a round trip before the client could ask for it. */
 function predictVideoDemand(others: Participant[]): VideoDemand[] {
   return others.slice(0, INITIAL_CAMERA_COUNT).map(({ id }) => ({ participantId: id, spatialLayer: 0 }));
@@ -48,7 +60,7 @@ export function planMedia(input: MediaPlanInput): MediaPlan {
   const others = selectRoomParticipants(state).filter(({ id }) => id !== self.id);
   const cameras = videoDemand ?? predictVideoDemand(others);
   const subscriptions = others.flatMap((other) =>
-    listActiveSources(state, other).flatMap((source): Subscription[] => {
+    listSubscribableSources(state, other).flatMap((source): Subscription[] => {
       if (source === 'screen' && isScreenPaused) {
         return [];
       }
