@@ -2,7 +2,7 @@ const WALL_COLORS = ['#A8C3BC', '#C9D6E3', '#E3D5C0', '#B9C7A8', '#C7BDD6', '#D9
 const SHIRT_COLORS = ['#0E7490', '#1D4ED8', '#15803D', '#7C3AED', '#B45309'];
 const HAIR_COLORS = ['#27272A', '#27272A', '#3F2E25', '#6B7280'];
 
-export const PORTRAIT_SIZE = 480;
+const PORTRAIT_SIZE = 480;
 
 function hashName(name: string): number {
   return [...name].reduce((hash, character) => (hash * 31 + (character.codePointAt(0) ?? 0)) % 65_521, 7);

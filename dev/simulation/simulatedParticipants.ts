@@ -11,7 +11,7 @@ export interface SimulationOptions {
   publishesVideo: boolean;
 }
 
-export function getSimulatedName(index: number): string {
+function getSimulatedName(index: number): string {
   const name = NAMES[index % NAMES.length] ?? '';
   return index < NAMES.length ? name : `${name} ${Math.floor(index / NAMES.length) + 1}`;
 }

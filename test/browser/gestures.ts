@@ -33,7 +33,7 @@ export async function dragAndDrop(page: Page, from, to) {
 }
 
 /** Starts to drag a member of a breakout room by the handle. */
-export async function pickUpMember(page: Page, name) {
+export async function startMemberDrag(page: Page, name) {
   const chip = page.getByRole('group').getByRole('button', { name });
   await chip.hover();
   const { x, y } = await chip.boundingBox();

@@ -1,5 +1,5 @@
 import { expect, test } from '../browser/fixtures';
-import { continueDrag, getCenter, pickUpMember } from '../browser/gestures';
+import { continueDrag, getCenter, startMemberDrag } from '../browser/gestures';
 import { openBreakoutRooms } from '../support/breakouts';
 import {
   createAccount,
@@ -66,7 +66,7 @@ test('a name dragged to the edge of the list reaches a room that was out of view
   await getRoomCard(host, 'Room 8').waitFor();
   const firstRoom = getRoomCard(host, 'Room 1');
 
-  await pickUpMember(host.page, 'Guest 1');
+  await startMemberDrag(host.page, 'Guest 1');
   await continueDrag(host.page, { x: 200, y: 140 });
   await expect(host.getButton('breakouts.moreRooms')).toBeInViewport({ ratio: 1 });
   await continueDrag(host.page, await getCenter(firstRoom));

@@ -1,4 +1,4 @@
-import { continueDrag, getCenter, pickUpMember } from '../browser/gestures';
+import { continueDrag, getCenter, startMemberDrag } from '../browser/gestures';
 import { openBreakoutRooms } from '../support/breakouts';
 import { joinAsGuest } from '../support/scenarios';
 import { captureScreen, test } from './fixtures';
@@ -19,7 +19,7 @@ test('the Breakouts panel, from empty to closing', async ({ openApp, server, lan
   await app.getButton('breakouts.open').waitFor();
   await captureScreen(app, 'breakouts-draft');
 
-  await pickUpMember(app.page, otherNames[0]);
+  await startMemberDrag(app.page, otherNames[0]);
   await continueDrag(app.page, await getCenter(app.page.getByRole('group').nth(1)));
   await captureScreen(app, 'breakouts-dragging', ['phone']);
   await app.page.mouse.up();

@@ -9,10 +9,10 @@ export const NAMED_COLORS = {
   black: [0, 0, 0],
 };
 
-function findNearestColor(pixel: Buffer) {
+export function findNearestColor(pixel: Buffer, palette: Record<string, number[]> = NAMED_COLORS) {
   const getDistance = (color: number[]) =>
     Math.hypot(...color.map((value, channel) => value - pixel.readUInt8(channel)));
-  const [name] = Object.entries(NAMED_COLORS).reduce((nearest, entry) =>
+  const [name] = Object.entries(palette).reduce((nearest, entry) =>
     getDistance(entry[1]) < getDistance(nearest[1]) ? entry : nearest,
   );
   return name;

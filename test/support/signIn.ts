@@ -4,7 +4,7 @@ import type { TestServer } from './TestServer';
 export const CODE_VERIFIER = 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk';
 const CODE_CHALLENGE = 'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM';
 
-export function buildSignInUrl(server: TestServer, query = {}) {
+function buildSignInUrl(server: TestServer, query = {}) {
   const parameters = new URLSearchParams({
     redirectUri: 'xinglin://signed-in',
     codeChallenge: CODE_CHALLENGE,

@@ -3,7 +3,7 @@ import { createTextField, idField } from './fields';
 import { emptyPayloadSchema, type EventReducers } from './messages';
 
 export const MAX_BREAKOUT_ROOM_COUNT = 20;
-export const MAX_BROADCAST_LENGTH = 200;
+const MAX_BROADCAST_LENGTH = 200;
 export const BREAKOUT_COUNTDOWN_MS = 60_000;
 
 export type BreakoutErrorCode = 'breakout_already_open' | 'breakout_not_open' | 'breakout_room_not_found';

@@ -6,7 +6,7 @@ import { emptyPayloadSchema, type EventReducers } from './messages';
 import type { Participant } from './participants';
 
 /** The limit on one viewer's pins, and separately on the spotlight. */
-export const MAX_FEATURED_TILE_COUNT = 9;
+const MAX_FEATURED_TILE_COUNT = 9;
 
 export type LayoutErrorCode = 'pin_limit_exceeded' | 'pinning_not_allowed' | 'spotlight_limit_exceeded';
 

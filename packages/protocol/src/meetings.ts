@@ -3,7 +3,7 @@ import { createDigitsField, createTextField, flagField, idField } from './fields
 import { emptyPayloadSchema, type EventReducers } from './messages';
 
 export const MEETING_NUMBER_LENGTH = 11;
-export const MAX_TITLE_LENGTH = 80;
+const MAX_TITLE_LENGTH = 80;
 export const MAX_DISPLAY_NAME_LENGTH = 32;
 export const MAX_PARTICIPANT_COUNT = 100;
 /** A scheduled meeting accepts joins this long before and after `startAt`. */

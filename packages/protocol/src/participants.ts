@@ -66,7 +66,7 @@ export function isModerator({ role, state }: Pick<Participant, 'role' | 'state'>
   return state === 'admitted' && role !== 'guest';
 }
 
-export function sortByJoinOrder(participants: Participant[]): Participant[] {
+function sortByJoinOrder(participants: Participant[]): Participant[] {
   const getSortKey = ({ joinedAt, id }: Participant): string => joinedAt + id;
   return [...participants].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }

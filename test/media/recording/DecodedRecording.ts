@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { findNearestColor, NAMED_COLORS } from '../../support/colors';
 import { waitForRecording } from '../../support/recordings';
 
 const PROCESSING_TIMEOUT_MS = 150_000;
@@ -11,13 +12,8 @@ const SCALE = 10;
 const GRID = { width: 1280 / SCALE, height: 720 / SCALE };
 
 const COLORS = {
-  red: [255, 0, 0],
-  lime: [0, 255, 0],
-  blue: [0, 0, 255],
-  yellow: [255, 255, 0],
+  ...NAMED_COLORS,
   fuchsia: [255, 0, 255],
-  white: [255, 255, 255],
-  black: [0, 0, 0],
   tile: [30, 41, 59],
   avatar: [21, 128, 61],
   stroke: [37, 99, 235],
@@ -68,9 +64,7 @@ export class DecodedRecording {
       ((this.getStepIndex(timeMs) * GRID.height + Math.floor(y / SCALE)) * GRID.width +
         Math.floor(x / SCALE)) *
       3;
-    const getDistance = (name) =>
-      Math.hypot(...COLORS[name].map((value, channel) => value - this.pixels.readUInt8(offset + channel)));
-    return Object.keys(COLORS).sort((first, second) => getDistance(first) - getDistance(second))[0];
+    return findNearestColor(this.pixels.subarray(offset), COLORS);
   }
 
   listColorIntervals(point, color) {

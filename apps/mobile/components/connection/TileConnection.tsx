@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { tileStyles } from '@/components/gallery/tileStyles';
 import { AppText, Icon, MeasuredView } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
 import { useParticipant } from '@/hooks/useMeetingState';
@@ -36,7 +37,7 @@ export function TileConnection({ participantId }: { participantId: string }): Re
       {status === 'reconnecting' && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
       <MeasuredView style={styles.area}>
         {({ width }) => (
-          <View style={styles.label}>
+          <View style={tileStyles.label}>
             {isWeak && <SignalBars level="weak" />}
             {!isWeak && width >= MIN_WIDTH_FOR_ICON_AND_TEXT && (
               <Icon name={iconName} size={13} color="callWarning" />
@@ -70,15 +71,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     pointerEvents: 'none',
-  },
-  label: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.tiny,
-    paddingHorizontal: spacing.small,
-    paddingVertical: spacing.tiny,
-    borderRadius: spacing.small,
-    backgroundColor: colors.callOverlay,
   },
 });

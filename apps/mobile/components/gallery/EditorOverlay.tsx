@@ -1,3 +1,4 @@
+import type { Size } from '@xinglin/protocol';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -7,7 +8,6 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { VisibleRange } from '@/lib/gallery/promoteSpeaker';
 import { findNearestCellIndex, layOutTiles, TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { moveTile } from '@/lib/gallery/tileOrder';
-import type { Size } from '@/lib/geometry';
 import { draftOrderChanged, tileSelected } from '@/store/gallerySlice';
 import { DragPreview } from './DragPreview';
 import { EditorCell } from './EditorCell';

@@ -1,3 +1,4 @@
+import type { Size } from '@xinglin/protocol';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { MeasuredView } from '@/components/ui';
@@ -5,7 +6,6 @@ import { useFormFactor } from '@/hooks/useFormFactor';
 import { useTileLayout } from '@/hooks/useTileLayout';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { selectTileOrder } from '@/lib/gallery/tileOrder';
-import type { Size } from '@/lib/geometry';
 import { SpeakerPromotion } from './SpeakerPromotion';
 import { VideoTile } from './VideoTile';
 

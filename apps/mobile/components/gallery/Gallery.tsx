@@ -1,3 +1,4 @@
+import type { Size } from '@xinglin/protocol';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
@@ -8,7 +9,6 @@ import { useDraftOrder, useTileLayout } from '@/hooks/useTileLayout';
 import { splitIntoChunks } from '@/lib/collections';
 import { getPageSize, TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { selectTileOrder } from '@/lib/gallery/tileOrder';
-import type { Size } from '@/lib/geometry';
 import { EditorBar } from './EditorBar';
 import { EditorOverlay } from './EditorOverlay';
 import { PageIndicator } from './PageIndicator';

@@ -1,6 +1,6 @@
+import type { Size } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Size } from '@/lib/geometry';
 import { colors, radii } from '@/lib/theme';
 
 const MASK_WIDTH = 6;

@@ -1,8 +1,8 @@
+import type { Size } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { layOutTiles } from '@/lib/gallery/tileGeometry';
-import type { Size } from '@/lib/geometry';
 import { VideoTile } from './VideoTile';
 
 const TILE_TRANSITION = LinearTransition.duration(180);

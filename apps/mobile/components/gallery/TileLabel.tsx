@@ -5,7 +5,8 @@ import { AppText, Icon } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
 import { t } from '@/lib/i18n';
 import { formatParticipantName } from '@/lib/participants/roster';
-import { colors, spacing } from '@/lib/theme';
+import { spacing } from '@/lib/theme';
+import { tileStyles } from './tileStyles';
 
 // A narrower tile has space for the name alone.
 const MIN_FULL_LABEL_TILE_WIDTH = 150;
@@ -34,7 +35,7 @@ export function TileLabel({ participant, tileWidth, isSpeaking, onOpenMenu }: Ti
       <View
         accessible
         accessibilityActions={[{ name: 'openMenu', label: t('gallery.tileOptions') }]}
-        style={[styles.label, isCompact && styles.compactLabel]}
+        style={[tileStyles.label, isCompact && styles.compactLabel]}
         onAccessibilityAction={onOpenMenu}
       >
         {participant.audioMuted ? (
@@ -62,16 +63,6 @@ const styles = StyleSheet.create({
     right: spacing.small,
     bottom: spacing.small,
     flexDirection: 'row',
-  },
-  label: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.tiny,
-    paddingHorizontal: spacing.small,
-    paddingVertical: spacing.tiny,
-    borderRadius: spacing.small,
-    backgroundColor: colors.callOverlay,
   },
   compactAnchor: { left: spacing.tiny, right: spacing.tiny, bottom: spacing.tiny },
   compactLabel: { paddingHorizontal: 6 },

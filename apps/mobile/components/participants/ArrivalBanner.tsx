@@ -21,20 +21,20 @@ export function ArrivalBanner(): ReactElement | null {
   if (!arrival || isListOpen) {
     return null;
   }
-  const isAlone = waiting.length === 1;
+  const isSingleArrival = waiting.length === 1;
   return (
     <Banner
       tone="warning"
       icon="user-plus"
       message={
-        isAlone
+        isSingleArrival
           ? t('participants.arrival', { name: arrival.displayName })
           : t('participants.arrivals', { count: waiting.length })
       }
       onDismiss={() => setDismissedIds(waiting.map(({ id }) => id))}
     >
       <View style={styles.action}>
-        {isAlone ? (
+        {isSingleArrival ? (
           <AdmitButton participant={arrival} />
         ) : (
           <Button

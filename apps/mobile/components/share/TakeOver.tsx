@@ -13,7 +13,7 @@ import { panelClosed } from '@/store/callSlice';
 export function TakeOverCard(): ReactElement {
   const dispatch = useDispatch();
   const name = useMeetingState(selectPresenterName);
-  const hasAsked = useMeetingState((state) => state.takeOverRequest?.requesterId === state.selfId);
+  const hasRequested = useMeetingState((state) => state.takeOverRequest?.requesterId === state.selfId);
   const request = useCommand('share.requestTakeOver');
   return (
     <>
@@ -25,8 +25,8 @@ export function TakeOverCard(): ReactElement {
         <AppText isCentered>{t('share.takeOverHint')}</AppText>
       </Card>
       <Button
-        label={t(hasAsked ? 'share.takeOverWaiting' : 'share.requestTakeOver')}
-        isLoading={request.isPending || hasAsked}
+        label={t(hasRequested ? 'share.takeOverWaiting' : 'share.requestTakeOver')}
+        isLoading={request.isPending || hasRequested}
         onPress={() => request.mutate({}, { onSuccess: () => dispatch(panelClosed()) })}
       />
     </>

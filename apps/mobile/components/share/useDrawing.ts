@@ -42,16 +42,16 @@ export function useDrawing(page: PageReference, transform: DerivedValue<PageTran
   const addStroke = useCommand('stroke.add');
   const [unsavedStrokes, setUnsavedStrokes] = useState<Stroke[]>([]);
   const draftPoints = useSharedValue<Point[]>([]);
-  const isFingerDown = useSharedValue(false);
+  const isPointerDown = useSharedValue(false);
 
   // The finished draft stays until the stroke that replaces it has been rendered, or it would blink.
   useEffect(() => {
     scheduleOnUI(() => {
-      if (!isFingerDown.get()) {
+      if (!isPointerDown.get()) {
         draftPoints.set([]);
       }
     });
-  }, [unsavedStrokes, isFingerDown, draftPoints]);
+  }, [unsavedStrokes, isPointerDown, draftPoints]);
 
   async function saveStroke(points: Point[]): Promise<void> {
     const { id: authorId, displayName: authorName } = selectSelf(meeting.getState());
@@ -64,7 +64,7 @@ export function useDrawing(page: PageReference, transform: DerivedValue<PageTran
   const gesture = Gesture.Pan()
     .minDistance(0)
     .onBegin(({ x, y }) => {
-      isFingerDown.set(true);
+      isPointerDown.set(true);
       draftPoints.set([toPagePoint(transform.get(), [x, y])]);
     })
     .onTouchesDown(({ numberOfTouches }) => {
@@ -88,10 +88,10 @@ export function useDrawing(page: PageReference, transform: DerivedValue<PageTran
       if (state === State.CANCELLED) {
         // The system took the touch, as Android does for its back swipe.
         draftPoints.set([]);
-      } else if (isFingerDown.get() && draftPoints.get().length > 0) {
+      } else if (isPointerDown.get() && draftPoints.get().length > 0) {
         scheduleOnRN(saveStroke, draftPoints.get());
       }
-      isFingerDown.set(false);
+      isPointerDown.set(false);
     });
 
   return {

@@ -64,8 +64,8 @@ export function createZoomGesture({
       }
     })
     .onEnd(({ translationX, translationY }, isSuccessful) => {
-      const isSideways = Math.abs(translationX) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY));
-      if (onSwipe && isSuccessful && isSideways && !isZoomed()) {
+      const isHorizontal = Math.abs(translationX) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY));
+      if (onSwipe && isSuccessful && isHorizontal && !isZoomed()) {
         scheduleOnRN(onSwipe, -Math.sign(translationX));
       }
     });

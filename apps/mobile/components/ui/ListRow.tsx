@@ -69,10 +69,9 @@ export function ActionRow({
 interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'hint'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...props }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactElement {
   function handleChange(nextValue: boolean): void {
     playHaptic('controlToggled');
     onChange(nextValue);
@@ -85,7 +84,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...props }: SwitchRowPr
         accessibilityLabel={props.title}
         value={value}
         onValueChange={handleChange}
-        isDisabled={isDisabled}
         hitSlop={spacing.medium}
         trackColor={{ false: colors.switchOff, true: colors.primary }}
         ios_backgroundColor={colors.switchOff}

@@ -1,6 +1,6 @@
+import type { Size } from '@xinglin/protocol';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import type { Size } from '@/lib/geometry';
 
 interface MeasuredViewProps extends Omit<ViewProps, 'children' | 'onLayout'> {
   children: (size: Size) => ReactNode;

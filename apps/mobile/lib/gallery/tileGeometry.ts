@@ -1,4 +1,4 @@
-import type { Frame, Size } from '../geometry';
+import type { Size } from '@xinglin/protocol';
 
 export const TILE_GAP = 6;
 const PHONE_PAGE_SIZE = 4;
@@ -9,7 +9,7 @@ const MAX_COVER_ASPECT_RATIO = 1.7;
 
 export interface TileCell {
   participantId: string;
-  frame: Frame;
+  frame: Size & { left: number; top: number };
 }
 
 export function getPageSize(isTablet: boolean): number {

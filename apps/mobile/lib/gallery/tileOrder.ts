@@ -14,8 +14,8 @@ export interface DeviceLayout extends LocalLayout {
 
 /** Concatenates the lists, keeping the first occurrence of each participant in the viewer's room. */
 export function mergeOrders(state: MeetingState, ...orders: string[][]): string[] {
-  const roomIds = new Set(selectJoinOrder(state));
-  return [...new Set(orders.flat())].filter((id) => roomIds.has(id));
+  const roomParticipantIds = new Set(selectJoinOrder(state));
+  return [...new Set(orders.flat())].filter((id) => roomParticipantIds.has(id));
 }
 
 export function selectJoinOrder(state: MeetingState): string[] {

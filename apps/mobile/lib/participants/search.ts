@@ -5,13 +5,10 @@ function normalizeForSearch(text: string): string {
   return text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '');
 }
 
-export function filterByName<Person extends { displayName: string }>(
-  people: Person[],
-  query: string,
-): Person[] {
+export function filterByName<Item extends { displayName: string }>(items: Item[], query: string): Item[] {
   const normalizedQuery = normalizeForSearch(query);
   if (normalizedQuery === '') {
-    return people;
+    return items;
   }
-  return people.filter(({ displayName }) => normalizeForSearch(displayName).includes(normalizedQuery));
+  return items.filter(({ displayName }) => normalizeForSearch(displayName).includes(normalizedQuery));
 }

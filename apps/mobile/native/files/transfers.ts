@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { ChunkRequest, TransferRequest } from '@/lib/files/adapters';
+import { deleteIfPresent } from '../deleteIfPresent';
 
 const TRANSFER_DIRECTORY_NAME = 'Sharing';
 /** The Expo modules write their copies of picked files to these directories of the cache. */
@@ -10,12 +11,6 @@ export function reserveCacheFile(extension: string): File {
   const directory = new Directory(Paths.cache, TRANSFER_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return new File(directory, `${randomUUID()}.${extension}`);
-}
-
-function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) {
-    entry.delete();
-  }
 }
 
 // `File.slice` would read the whole file into memory.

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { BackgroundAdapter, BackgroundStorage } from '@/lib/backgrounds/adapters';
 import { virtualBackgroundModule } from '@/modules/virtual-background';
+import { deleteIfPresent } from '../deleteIfPresent';
 import { toNativeStream } from './webRtc';
 
 /** The name under which the native module registers its frame processor with the binding. */
@@ -52,10 +53,5 @@ export const nativeBackgroundStorage: BackgroundStorage = {
     await new File(temporaryUri).move(getImageFile(fileName));
   },
   getImageUri: (fileName) => getImageFile(fileName).uri,
-  deleteImage(fileName) {
-    const file = getImageFile(fileName);
-    if (file.exists) {
-      file.delete();
-    }
-  },
+  deleteImage: (fileName) => deleteIfPresent(getImageFile(fileName)),
 };

@@ -3,19 +3,14 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { VideoShareRequest } from '@/lib/recordings/adapters';
+import { deleteIfPresent } from '../deleteIfPresent';
 
 const DOWNLOADS_DIRECTORY_NAME = 'recordings';
 // Android's share sheet can report completion before the receiving app has opened the file.
 const ANDROID_DELETION_DELAY_MS = 2 * 60_000;
 
-function deleteDirectory(directory: Directory): void {
-  if (directory.exists) {
-    directory.delete();
-  }
-}
-
 export function deleteDownloads(): void {
-  deleteDirectory(new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME));
+  deleteIfPresent(new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME));
 }
 
 /** An hour of video takes minutes to download, and iOS suspends the download when the screen locks. */
@@ -42,12 +37,12 @@ export async function shareVideo(request: VideoShareRequest): Promise<void> {
     const file = await downloadVideo(request, directory);
     await shareAsync(file.uri, { mimeType: 'video/mp4', UTI: 'public.mpeg-4' });
   } catch (error) {
-    deleteDirectory(directory);
+    deleteIfPresent(directory);
     throw error;
   }
   if (Platform.OS === 'android') {
-    setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
+    setTimeout(() => deleteIfPresent(directory), ANDROID_DELETION_DELAY_MS);
   } else {
-    deleteDirectory(directory);
+    deleteIfPresent(directory);
   }
 }

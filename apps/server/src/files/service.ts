@@ -1,4 +1,3 @@
-import { rm, statfs } from 'node:fs/promises';
 import {
   AppError,
   assertFileSize,
@@ -8,6 +7,7 @@ import {
 } from '@xinglin/protocol';
 import { getFileDirectory } from '../dataPaths';
 import type { Services } from '../feature';
+import { deleteDirectory, readFreeBytes } from '../fileSystem';
 import { enqueueJob } from '../jobs/job';
 import type { MeetingContext } from '../realtime/context';
 import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
@@ -35,8 +35,7 @@ const PROCESSING_TIMEOUT_MS = 3 * 60_000;
 const ABANDONED_FILE_TIMEOUT_MS = 60 * 60_000;
 
 export async function assertDiskSpace({ config, logger }: Services, sizeBytes: number): Promise<void> {
-  const { bavail, bsize } = await statfs(config.dataDirectory);
-  const freeBytes = bavail * bsize;
+  const freeBytes = await readFreeBytes(config.dataDirectory);
   if (freeBytes < sizeBytes + RESERVED_DISK_BYTES) {
     logger.warn({ freeBytes }, 'An upload was refused because DATA_DIRECTORY is full');
     throw new AppError('storage_full', 'The data directory has too little free space');
@@ -87,9 +86,7 @@ async function changeFile(
 }
 
 function removeFileDirectory({ config }: Services, { meetingId, fileId }: FileReference): Promise<void> {
-  const directory = getFileDirectory(config.dataDirectory, meetingId, fileId);
-  // A renderer that adds an image meanwhile makes an attempt fail with ENOTEMPTY.
-  return rm(directory, { recursive: true, force: true, maxRetries: 3 });
+  return deleteDirectory(getFileDirectory(config.dataDirectory, meetingId, fileId));
 }
 
 export function completeUpload(services: Services, file: FileReference): Promise<void> {

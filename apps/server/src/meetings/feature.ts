@@ -1,6 +1,6 @@
-import { rm } from 'node:fs/promises';
 import { getMeetingDirectory } from '../dataPaths';
 import type { Feature, Services } from '../feature';
+import { deleteDirectory } from '../fileSystem';
 import { defineJob } from '../jobs/job';
 import { endMeetingIfIdle } from '../lifecycle/meetingStatus';
 import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
@@ -12,13 +12,12 @@ export function createMeetingsFeature(services: Services): Feature {
   return {
     router: createMeetingRouter(services),
     commands: meetingCommands,
-    readState: ({ meeting }) => Promise.resolve({ invitationToken: meeting.invitationToken }),
     jobs: {
       ...defineJob('end_idle_meeting', ({ meetingId }) =>
         services.runInMeeting(meetingId, endMeetingIfIdle).catch(ignoreDeletedMeeting),
       ),
       ...defineJob('delete_meeting_files', ({ meetingId }) =>
-        rm(getMeetingDirectory(services.config.dataDirectory, meetingId), { recursive: true, force: true }),
+        deleteDirectory(getMeetingDirectory(services.config.dataDirectory, meetingId)),
       ),
     },
     runMaintenance: () => pruneMeetingEvents(services.database),

@@ -127,9 +127,6 @@ export async function deleteMeeting(context: MeetingContext, host: UserRecord): 
   if (meeting.status === 'scheduled') {
     await endMeeting(context, host);
   }
-  for (const feature of context.features) {
-    await feature.onMeetingDeleted?.(context);
-  }
   await deleteMeetingRow(transaction, meeting.id);
   await enqueueJob(transaction, 'delete_meeting_files', { meetingId: meeting.id });
   await insertAuditEntry(transaction, { action: 'meeting.deleted', meeting, actor: host });

@@ -1,7 +1,7 @@
-import { statfs } from 'node:fs/promises';
 import express, { type Express } from 'express';
 import { collectDefaultMetrics, Gauge, type Registry } from 'prom-client';
 import type { Services } from '../feature';
+import { readFreeBytes } from '../fileSystem';
 import { countJobs } from '../jobs/queries';
 import { createHealthRouter } from './healthRouter';
 
@@ -36,7 +36,7 @@ function listSampledGauges({ config, database, mediaServer }: Services): Sampled
     {
       name: 'xinglin_data_directory_free_bytes',
       help: 'Free space on the file system of DATA_DIRECTORY',
-      readValue: () => statfs(config.dataDirectory).then(({ bavail, bsize }) => bavail * bsize),
+      readValue: () => readFreeBytes(config.dataDirectory),
     },
   ];
 }

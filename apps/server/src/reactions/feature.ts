@@ -1,10 +1,11 @@
 import type { Feature } from '../feature';
+import { reactionCommands } from './events';
 import { listRoomReactions } from './queries';
-import { clearReaction, setReaction } from './service';
+import { clearReaction } from './service';
 
 export function createReactionsFeature(): Feature {
   return {
-    commands: { 'reaction.set': { access: 'admitted', handle: setReaction } },
+    commands: reactionCommands,
     readState: async ({ transaction, meeting }, viewer) => ({
       reactions: await listRoomReactions(transaction, meeting.id, viewer.roomId),
     }),

@@ -50,6 +50,4 @@ export interface MeetingHooks {
   /** After a room's share starts or stops, or its item, page, settled viewport or strokes change. */
   onShareChanged?: (context: MeetingContext, roomId: string | null) => Promise<void>;
   onMeetingEnded?: (context: MeetingContext) => Promise<void>;
-  /** Before the meeting's row, and every row that cascades from it, is deleted. */
-  onMeetingDeleted?: (context: MeetingContext) => Promise<void>;
 }

@@ -1,8 +1,9 @@
 import type { Services } from '../feature';
+import { deleteDirectory } from '../fileSystem';
 import { findMediaSession } from '../media/queries';
 import { listParticipants } from '../participants/queries';
 import type { RecordingJobPayload } from './jobs';
-import { deleteDirectory, getRecordingPaths } from './storage';
+import { getRecordingPaths } from './storage';
 
 /** Media outlives the socket, and without a socket no process applies the stop to the participant's session. */
 export async function closeDisconnectedTracks(

@@ -1,18 +1,13 @@
 import { mkdir, open, rename } from 'node:fs/promises';
 import path from 'node:path';
 import type { Services } from '../feature';
+import { deleteDirectory } from '../fileSystem';
 import { ignoreDeletedMeeting } from '../realtime/meetingTransaction';
 import { enqueueRecordingJob, type RecordingJobPayload } from './jobs';
 import { leaseRecording, ProcessingLease } from './lease';
 import { deleteRecordingEvents, listRecordingEvents, updateRecording } from './queries';
 import { changeRecording } from './state';
-import {
-  deleteDirectory,
-  findPageImagePath,
-  getRecordingPaths,
-  isStorageFull,
-  type RecordingPaths,
-} from './storage';
+import { findPageImagePath, getRecordingPaths, isStorageFull, type RecordingPaths } from './storage';
 
 /** Returns the file's size. The tracks are deleted next, so the video must survive a power failure. */
 async function flushFile(filePath: string): Promise<number> {

@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
-import { access, constants, mkdir, rm, statfs } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { RecordingFailureReason } from '@xinglin/protocol';
 import type { Config } from '../config';
 import { getPageImagePath, getRecordingDirectory, getTrackDirectory } from '../dataPaths';
 import type { FilePageReference } from '../files/queries';
+import { readFreeBytes } from '../fileSystem';
 
 export const VIDEO_FILE_NAME = 'video.mp4';
 export const THUMBNAIL_FILE_NAME = 'thumbnail.jpg';
@@ -43,8 +44,7 @@ export function findPageImagePath({ dataDirectory }: Config, page: FilePageRefer
 }
 
 export async function isStorageFull(directory: string): Promise<boolean> {
-  const { bavail, bsize } = await statfs(directory);
-  return bavail * bsize < MIN_FREE_BYTE_COUNT;
+  return (await readFreeBytes(directory)) < MIN_FREE_BYTE_COUNT;
 }
 
 /** Creates `trackDirectory` if it is missing, and returns the reason why it cannot take tracks, if any. */
@@ -59,9 +59,4 @@ export async function prepareTrackDirectory(
     const hasNoSpace = error instanceof Error && 'code' in error && error.code === 'ENOSPC';
     return hasNoSpace ? 'storage_full' : 'storage_unavailable';
   }
-}
-
-/** Retries, because a process that is being stopped may still create a file in `directory`. */
-export function deleteDirectory(directory: string): Promise<void> {
-  return rm(directory, { recursive: true, force: true, maxRetries: 5 });
 }

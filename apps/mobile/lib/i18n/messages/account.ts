@@ -32,7 +32,6 @@ export const accountMessages = defineMessages({
     zh: '您的会议和录制仍会保留在账号中。',
   },
   settings: { en: 'Settings', zh: '设置' },
-  general: { en: 'General', zh: '通用' },
   meetingDefaults: { en: 'Meeting defaults', zh: '会议默认设置' },
   language: { en: 'Language', zh: '语言' },
   languageName: { en: 'English', zh: '简体中文' },

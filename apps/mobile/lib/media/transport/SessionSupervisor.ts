@@ -1,6 +1,7 @@
-import { hasErrorCode, selectSelf } from '@xinglin/protocol';
+import { selectSelf } from '@xinglin/protocol';
 import pLimit from 'p-limit';
 import { getRetryDelayMs } from '../../connection/retryPolicy';
+import { isTransientError } from '../../errorMessages';
 import type { MeetingChannel } from '../../meeting/MeetingChannel';
 import { ValueStore, type Unsubscribe } from '../../ValueStore';
 import type { WebRtcAdapter } from '../adapters';
@@ -126,10 +127,7 @@ export class SessionSupervisor {
 
   private handleFailure(error: unknown): void {
     // Losing the server says nothing about the peer connections, which may still be carrying the call.
-    if (
-      this.session &&
-      hasErrorCode(error, 'network_unavailable', 'timeout', 'internal_error', 'rate_limited')
-    ) {
+    if (this.session && isTransientError(error)) {
       this.session.connectionId = undefined;
     } else {
       this.discardSession();

@@ -77,11 +77,11 @@ export function listAllocations(tiles: VisibleTile[], sharedContent: SharedConte
     };
   }
 
-  const audioAlone = { ...buildAllocation(0), isScreenPaused: true, requiredKbps: AUDIO_KBPS };
+  const audioOnly = { ...buildAllocation(0), isScreenPaused: true, requiredKbps: AUDIO_KBPS };
   return [
     ...LAYER_LIMITS.map((limits) => buildAllocation(ranked.length, limits)),
     ...ranked.map((_camera, index) => buildAllocation(ranked.length - 1 - index)),
-    ...(sharedContent === 'screen' ? [audioAlone] : []),
+    ...(sharedContent === 'screen' ? [audioOnly] : []),
   ];
 }
 

@@ -1,7 +1,6 @@
 export const VIDEO_ROOM_PLUGIN = 'janus.plugin.videoroom';
 
 export const JANUS_ERROR_CODES = {
-  noSuchRoom: 426,
   roomExists: 427,
   noSuchFeed: 428,
   noSuchSession: 458,

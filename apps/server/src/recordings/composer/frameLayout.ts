@@ -9,7 +9,7 @@ export interface Area extends Size {
 
 export const FRAME_AREA: Area = { x: 0, y: 0, width: 1280, height: 720 };
 export const SHARE_AREA: Area = { x: 0, y: 0, width: 1024, height: 720 };
-export const SIDE_SPEAKER_AREA: Area = { x: 1032, y: 240, width: 240, height: 240 };
+const SIDE_SPEAKER_AREA: Area = { x: 1032, y: 240, width: 240, height: 240 };
 
 export const FRAME_COLORS = {
   background: '#020617',

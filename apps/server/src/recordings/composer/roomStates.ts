@@ -5,7 +5,7 @@ import type { RecordingEvent, RecordedPage } from '../RecordingComposer';
 // A page that is flicked past, or a step of a zoom, is not drawn.
 const SETTLE_DURATION_MS = 300;
 
-export interface Person {
+export interface RecordedParticipant {
   participantId: string;
   displayName: string;
 }
@@ -13,8 +13,8 @@ export interface Person {
 export interface PresenceState {
   offsetMs: number;
   /** Both are in order of first arrival. */
-  present: Person[];
-  absent: Person[];
+  present: RecordedParticipant[];
+  absent: RecordedParticipant[];
 }
 
 export interface ScenePage extends RecordedPage {
@@ -28,14 +28,16 @@ export interface ShareState {
 }
 
 export function listPresenceStates(events: RecordingEvent[]): PresenceState[] {
-  const entries = new Map<string, { person: Person; isPresent: boolean }>();
-  const listPeople = (isPresent: boolean): Person[] =>
-    [...entries.values()].filter((entry) => entry.isPresent === isPresent).map(({ person }) => person);
+  const entries = new Map<string, { participant: RecordedParticipant; isPresent: boolean }>();
+  const listParticipants = (isPresent: boolean): RecordedParticipant[] =>
+    [...entries.values()]
+      .filter((entry) => entry.isPresent === isPresent)
+      .map(({ participant }) => participant);
   return events
     .filter((event) => event.kind === 'presence')
     .map(({ offsetMs, participantId, displayName, isPresent }) => {
-      entries.set(participantId, { person: { participantId, displayName }, isPresent });
-      return { offsetMs, present: listPeople(true), absent: listPeople(false) };
+      entries.set(participantId, { participant: { participantId, displayName }, isPresent });
+      return { offsetMs, present: listParticipants(true), absent: listParticipants(false) };
     });
 }
 

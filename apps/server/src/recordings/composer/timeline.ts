@@ -4,7 +4,7 @@ import type { Clip } from './clips';
 import {
   listPresenceStates,
   listShareStates,
-  type Person,
+  type RecordedParticipant,
   type ScenePage,
   type ShareState,
 } from './roomStates';
@@ -22,7 +22,7 @@ export interface Interval {
 }
 
 interface Picture {
-  speaker: Person | undefined;
+  speaker: RecordedParticipant | undefined;
   camera: Clip | undefined;
   screen: Clip | undefined;
   page: ScenePage | undefined;
@@ -73,11 +73,11 @@ function findScreenClip(clips: Clip[], share: ShareState, offsetMs: number): Cli
 
 /** The latest speaker who is still there, or else the first person to have arrived. */
 function selectSpeaker(
-  candidates: Person[],
+  candidates: RecordedParticipant[],
   speakerTurns: SpeakerTurn[],
   offsetMs: number,
-): Person | undefined {
-  const findCandidate = (turn: SpeakerTurn | undefined): Person | undefined =>
+): RecordedParticipant | undefined {
+  const findCandidate = (turn: SpeakerTurn | undefined): RecordedParticipant | undefined =>
     candidates.find(({ participantId }) => participantId === turn?.participantId);
   return (
     findCandidate(speakerTurns.findLast((turn) => turn.offsetMs <= offsetMs && findCandidate(turn))) ??
