@@ -9,3 +9,7 @@ export async function readFreeBytes(directory: string): Promise<number> {
 export function deleteDirectory(directory: string): Promise<void> {
   return rm(directory, { recursive: true, force: true, maxRetries: 5 });
 }
+
+export function isDiskFullError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && (error.code === 'ENOSPC' || error.code === 'EDQUOT');
+}

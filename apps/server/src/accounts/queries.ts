@@ -78,6 +78,18 @@ export function findUserBySession(
   );
 }
 
+export async function findSessionTokenHash(
+  database: Queryable,
+  sessionId: string,
+): Promise<string | undefined> {
+  const session = await queryOptionalRow<{ tokenHash: string }>(
+    database,
+    'SELECT token_hash AS "tokenHash" FROM sessions WHERE id = $1',
+    [sessionId],
+  );
+  return session?.tokenHash;
+}
+
 export async function insertSession(database: Queryable, userId: string, tokenHash: string): Promise<void> {
   await database.query(
     'INSERT INTO sessions (user_id, token_hash, expires_at) VALUES ($1, $2, now() + $3::interval)',

@@ -204,15 +204,3 @@ export function findLastConnection(
     [meetingId],
   );
 }
-
-export async function findSessionTokenHash(
-  database: Queryable,
-  sessionId: string,
-): Promise<string | undefined> {
-  const session = await queryOptionalRow<{ tokenHash: string }>(
-    database,
-    'SELECT token_hash AS "tokenHash" FROM sessions WHERE id = $1',
-    [sessionId],
-  );
-  return session?.tokenHash;
-}

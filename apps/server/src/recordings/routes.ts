@@ -1,13 +1,13 @@
 import { AppError, recordingListQuerySchema } from '@xinglin/protocol';
 import { Router, type Request } from 'express';
-import { findUserBySession, type AuthenticatedUser } from '../accounts/queries';
+import { findSessionTokenHash, findUserBySession, type AuthenticatedUser } from '../accounts/queries';
 import type { Queryable } from '../database/pool';
 import type { Services } from '../feature';
 import { authenticateUser } from '../http/authentication';
 import { getIdParameter } from '../http/request';
 import type { MeetingContext } from '../realtime/context';
 import { parseInput } from '../validation';
-import { findHostedRecording, findSessionTokenHash, type RecordingRecord } from './queries';
+import { findHostedRecording, type RecordingRecord } from './queries';
 import { auditOpening, deleteRecording, listRecordings, retryRecording, toRecording } from './service';
 import { verifyUrlToken } from './signedUrls';
 import { getRecordingPaths, THUMBNAIL_FILE_NAME, VIDEO_FILE_NAME } from './storage';

@@ -5,7 +5,7 @@ import type { RecordingFailureReason } from '@xinglin/protocol';
 import type { Config } from '../config';
 import { getPageImagePath, getRecordingDirectory, getTrackDirectory } from '../dataPaths';
 import type { FilePageReference } from '../files/queries';
-import { readFreeBytes } from '../fileSystem';
+import { isDiskFullError, readFreeBytes } from '../fileSystem';
 
 export const VIDEO_FILE_NAME = 'video.mp4';
 export const THUMBNAIL_FILE_NAME = 'thumbnail.jpg';
@@ -56,7 +56,6 @@ export async function prepareTrackDirectory(
     await access(trackDirectory, constants.W_OK);
     return (await isStorageFull(trackDirectory)) ? 'storage_full' : undefined;
   } catch (error) {
-    const hasNoSpace = error instanceof Error && 'code' in error && error.code === 'ENOSPC';
-    return hasNoSpace ? 'storage_full' : 'storage_unavailable';
+    return isDiskFullError(error) ? 'storage_full' : 'storage_unavailable';
   }
 }

@@ -1,4 +1,5 @@
 import { getPriority, setPriority } from 'node:os';
+import { isDiskFullError } from '../../fileSystem';
 import { RenderError, type TaskName, type TaskReply, type TaskRequest } from './messages';
 import { TASKS } from './tasks';
 
@@ -16,9 +17,8 @@ async function runTask<Name extends TaskName>({ name, input }: TaskRequest<Name>
     if (!syscall) {
       return { ok: false, code: 'file_damaged', message: `The decoder threw ${errorName}` };
     }
-    const isDiskFull = code === 'ENOSPC' || code === 'EDQUOT';
     const message = `${syscall} failed with ${code}`;
-    return { ok: false, code: isDiskFull ? 'storage_full' : 'file_processing_failed', message };
+    return { ok: false, code: isDiskFullError(error) ? 'storage_full' : 'file_processing_failed', message };
   }
 }
 
