@@ -65,9 +65,12 @@ export class ClientNetwork {
 
   async destroy(): Promise<void> {
     await Promise.all(this.browsers.map((browser) => browser.close()));
-    await this.server.runScript(
-      `ip link delete ${this.serverInterface}; nft delete table ip ${this.serverInterface}`,
-    );
+    // Playwright starts a new worker after a failure, and that worker uses the same subnets again.
+    await this.server.runScript(`
+      ip route delete ${this.subnet}.0/24
+      ip neighbour flush to ${this.subnet}.0/24
+      ip link delete ${this.serverInterface}
+      nft delete table ip ${this.serverInterface}`);
     [this.client, this.router, this.server].forEach((namespace) => namespace.stopProcesses());
     await rm(this.directory, { recursive: true, force: true });
   }

@@ -1,6 +1,7 @@
 import { DatabaseProxy } from '../support/DatabaseProxy';
 import { launchPeerProcess } from '../support/serverProcesses';
 import { test as base, expect, expectAudio, expectSilence, expectVideo, startHostCall } from './fixtures';
+import { countPeerConnections } from './mediaStats';
 
 /** `call` has a host and a guest on `serverProcess`, which reaches PostgreSQL through `databaseProxy`. */
 const test = base.extend({
@@ -36,10 +37,6 @@ async function expectMediaControl({ host, guest }) {
   await expect(host.getTile('Dr Lin').locator('video')).toHaveCount(0);
   await guest.tapToolbarButton('devices.unmute');
   await expectAudio(host);
-}
-
-function countPeerConnections({ page }) {
-  return page.evaluate(() => window.peerConnections.length);
 }
 
 test('audio and video continue while the server is down', async ({ call, serverProcess }) => {

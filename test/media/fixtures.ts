@@ -3,7 +3,7 @@ import { createAccount, scheduleMeeting } from '../support/scenarios';
 import { measureMedia, observePeerConnections } from './mediaStats';
 
 // Chromium's fake microphone beeps twice a second. Comfort noise stays far below this.
-const MIN_AUDIBLE_ENERGY = 0.001;
+export const MIN_AUDIBLE_ENERGY = 0.001;
 
 export const test = base.extend({
   openApp: ({ openApp }, use) =>

@@ -34,6 +34,10 @@ export function readRtpStats(page: Page) {
   });
 }
 
+export function countPeerConnections({ page }: { page: Page }) {
+  return page.evaluate(() => window.peerConnections.length);
+}
+
 export async function waitForTransports({ page }: { page: Page }) {
   await page.waitForFunction(
     () =>
