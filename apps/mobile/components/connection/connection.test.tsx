@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { GOOD_MEDIA_HEALTH } from '@/lib/media/transport/MediaTransport';
 import { pressButton, setUpApp } from '../../../../test/app/setUpApp';
 import { buildMeetingState, buildParticipant } from '../../../../test/support/builders';
@@ -10,11 +10,14 @@ async function joinCall() {
   const createSession = jest.spyOn(app.adapters.media, 'createSession');
   const participants = [buildParticipant({ id: 'a' }), buildParticipant({ id: 'b', displayName: 'Dr Zhao' })];
   await app.joinMeeting(buildMeetingState({ participants }));
-  return createSession.mock.results[0].value.transport;
+  return {
+    socket: createSession.mock.lastCall[0].socket,
+    transport: createSession.mock.results[0].value.transport,
+  };
 }
 
 function reportNetwork(type, details) {
-  const state = { type, isConnected: true, details };
+  const state = { type, isConnected: type !== 'none', details };
   jest.mocked(NetInfo.addEventListener).mock.calls.forEach(([listener]) => listener(state));
 }
 
@@ -32,8 +35,16 @@ describe('a degraded link', () => {
     expect(await getRemoteTile().findByLabelText('Weak network')).toBeOnTheScreen();
   });
 
+  it("shows on the tile that the participant's app has paused their camera", async () => {
+    await joinCall();
+
+    app.server.sendSignal('connection.linkStatus', { participantId: 'b', linkStatus: 'cameraPaused' });
+
+    expect(await getRemoteTile().findByText('Video paused')).toBeOnTheScreen();
+  });
+
   it('says why video is paused', async () => {
-    const transport = await joinCall();
+    const { transport } = await joinCall();
 
     transport.health.setValue({ ...GOOD_MEDIA_HEALTH, quality: 'poor', pausedCameraIds: ['b'] });
 
@@ -46,7 +57,7 @@ describe('a degraded link', () => {
 
 describe('a network report', () => {
   it('restarts ICE when the network has changed', async () => {
-    const transport = await joinCall();
+    const { transport } = await joinCall();
 
     reportNetwork('wifi', { ipAddress: '10.0.0.2' });
     reportNetwork('cellular', {});
@@ -54,8 +65,29 @@ describe('a network report', () => {
     expect(transport.restartIce).toHaveBeenCalledTimes(1);
   });
 
+  it('resets the transport without rejoining when the network changes after Disconnected', async () => {
+    const { socket, transport } = await joinCall();
+    reportNetwork('cellular', {});
+    act(() => socket.disconnect());
+
+    reportNetwork('wifi', { ipAddress: '10.0.0.2' });
+
+    expect([transport.restartIce.mock.calls.length, socket.status.getValue()]).toEqual([1, 'disconnected']);
+  });
+
+  it('skips the backoff when the same network returns', async () => {
+    const { socket } = await joinCall();
+    const retryImmediately = jest.spyOn(socket, 'retryImmediately');
+    reportNetwork('cellular', {});
+
+    reportNetwork('none', null);
+    reportNetwork('cellular', {});
+
+    expect(retryImmediately).toHaveBeenCalledTimes(1);
+  });
+
   it('restarts nothing when only the signal strength has changed', async () => {
-    const transport = await joinCall();
+    const { transport } = await joinCall();
 
     reportNetwork('wifi', { ipAddress: '10.0.0.2', strength: 80 });
     reportNetwork('wifi', { ipAddress: '10.0.0.2', strength: 40 });

@@ -12,6 +12,14 @@ export function watchNetwork({ socket, media }: ActiveMeeting): Unsubscribe[] {
   let networkId: string | undefined;
   let isOffline = false;
 
+  function handleNetworkChange(): void {
+    // After "Disconnected" only Rejoin connects, but the transport still discards the old link's limits.
+    if (socket.status.getValue() !== 'disconnected') {
+      socket.connect();
+    }
+    media.transport.restartIce();
+  }
+
   // Android also reports each change of signal strength.
   function handleNetworkState(state: NetInfoState): void {
     const wasOffline = isOffline;
@@ -21,9 +29,8 @@ export function watchNetwork({ socket, media }: ActiveMeeting): Unsubscribe[] {
     }
     const hasChanged = networkId !== undefined && networkId !== getNetworkId(state);
     networkId = getNetworkId(state);
-    if (hasChanged && socket.status.getValue() !== 'disconnected') {
-      socket.connect();
-      media.transport.restartIce();
+    if (hasChanged) {
+      handleNetworkChange();
     } else if (wasOffline) {
       socket.retryImmediately();
     }

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { AppError } from '@xinglin/protocol';
 import { buildSdp } from '../../../../test/app/createWebRtcModuleMock';
 import { flushPromises, mockWebRtc } from '../../../../test/app/nativeModuleMocks';
 import { buildMeetingState } from '../../../../test/support/builders';
@@ -119,6 +120,21 @@ it('asks the native peer connection for an ICE restart', async () => {
   await flushPromises();
 
   expect(mockWebRtc.peerConnectionCreateOffer.mock.lastCall[1]).toEqual({ IceRestart: 'true' });
+});
+
+it('reports within 15 s that media cannot connect', async () => {
+  socket.sendRequest.mockRejectedValue(new AppError('media_unavailable', 'Janus is unreachable'));
+  media.transport.restartIce();
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(media.transport.health.getValue().quality).toBe('unavailable');
+});
+
+it('closes both peer connections once the app shows Disconnected', () => {
+  socket.disconnect();
+
+  expect(mockWebRtc.peerConnectionClose).toHaveBeenCalledTimes(2);
 });
 
 it('disposes of both native peer connections on leaving', () => {

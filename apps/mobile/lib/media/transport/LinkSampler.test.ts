@@ -43,6 +43,18 @@ it('measures queue delay from the lowest round-trip time', () => {
   expect(getLastSample(buildReport(1, 0.25), buildReport(2, 0.5)).queueDelayMs).toBe(250);
 });
 
+it('samples the uplink of a participant who receives no media', () => {
+  const sampler = new LinkSampler();
+  sampler.addReading({ atMs: 0, publisher: [buildTransport(0)], subscriber: [] });
+  const publisher = [
+    buildTransport(200),
+    { id: 'O', type: 'outbound-rtp', packetsSent: 50 },
+    { id: 'R', type: 'remote-inbound-rtp', localId: 'O', fractionLost: 0.3 },
+  ];
+
+  expect(sampler.addReading({ atMs: 1000, publisher, subscriber: [] }).uplinkLossRatio).toBe(0.3);
+});
+
 it('gives no sample for the interval after an outage', () => {
   expect(
     getLastSample([buildTransport(1000)], [buildTransport(1000)], [buildTransport(2000)]),

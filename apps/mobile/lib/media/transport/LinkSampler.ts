@@ -100,7 +100,9 @@ export class LinkSampler {
     }
     const { atMs, publisher, subscriber } = reading;
     const receivedBytes = getIncrease(findTransport(subscriber), previous.subscriber, 'bytesReceived');
-    this.wasReceiving = receivedBytes > 0;
+    // While the others are muted with their cameras off, only the publisher's RTCP feedback arrives.
+    const feedbackBytes = getIncrease(findTransport(publisher), previous.publisher, 'bytesReceived');
+    this.wasReceiving = receivedBytes + feedbackBytes > 0;
     if (!wasReceiving || !this.wasReceiving) {
       return undefined;
     }

@@ -1,4 +1,4 @@
-import { selectSelf } from '@xinglin/protocol';
+import { selectScreenPresenterId, selectSelf } from '@xinglin/protocol';
 import type { MeetingChannel } from '../../meeting/MeetingChannel';
 import { ValueStore, type ReadableStore, type Unsubscribe } from '../../ValueStore';
 import type { WebRtcAdapter } from '../adapters';
@@ -50,13 +50,20 @@ export class WebRtcTransport implements MediaTransport {
       ...trackSpeakers(channel, this.speakingIds),
       channel.socket.onConnect(() => this.demandReporter.refreshReport()),
       channel.onStateChange(() => this.demandReporter.refreshReport()),
+      channel.onStateChange(() => this.sendStreams(this.localStreams)),
       () => clearInterval(timer),
     ];
   }
 
   sendStreams(streams: LocalStreams): void {
     this.localStreams = streams;
-    this.supervisor.sendStreams(this.uplink.isCameraPaused ? { ...streams, camera: null } : streams);
+    const state = this.channel.getState();
+    this.supervisor.sendStreams({
+      microphone: streams.microphone,
+      camera: this.uplink.isCameraPaused ? null : streams.camera,
+      // Janus discards a screen whose tab is inactive, so sending it would only fill the uplink's queue.
+      screen: selectScreenPresenterId(state) === state.selfId ? streams.screen : null,
+    });
   }
 
   setOriginalAudio(originalAudio: boolean): void {
@@ -70,7 +77,9 @@ export class WebRtcTransport implements MediaTransport {
   /** What was measured on the previous network no longer applies. */
   restartIce(): void {
     this.sampler = new LinkSampler();
+    this.recentSamples = [];
     this.uplink = INITIAL_UPLINK_STATE;
+    this.sendStreams(this.localStreams);
     this.demandReporter.resetBudget();
     this.supervisor.restartIce();
   }

@@ -3,13 +3,11 @@ import { shallowEqual } from 'react-redux';
 import type { MeetingChannel } from '../../meeting/MeetingChannel';
 import type { Unsubscribe, ValueStore } from '../../ValueStore';
 
-/** Keeps `speakingIds` current. Janus reports no end of speech for someone who mutes or leaves. */
+/** Keeps `speakingIds` current. No end of speech is reported after a mute or a room move, or during an outage. */
 export function trackSpeakers(channel: MeetingChannel, speakingIds: ValueStore<string[]>): Unsubscribe[] {
-  const reportedIds = new Set<string>();
-
-  function publishSpeakers(): void {
+  function publishSpeakers(reportedIds: string[]): void {
     const participants = selectRoomParticipants(channel.getState());
-    const audibleIds = [...reportedIds].filter((id) =>
+    const audibleIds = [...new Set(reportedIds)].filter((id) =>
       participants.some(
         (participant) => participant.id === id && participant.connected && !participant.audioMuted,
       ),
@@ -20,14 +18,11 @@ export function trackSpeakers(channel: MeetingChannel, speakingIds: ValueStore<s
   }
 
   return [
-    channel.onStateChange(publishSpeakers),
+    channel.onStateChange(() => publishSpeakers(speakingIds.getValue())),
+    channel.socket.status.subscribe(() => publishSpeakers([])),
     channel.socket.onSignal('media.speaking', ({ participantId, speaking }) => {
-      if (speaking) {
-        reportedIds.add(participantId);
-      } else {
-        reportedIds.delete(participantId);
-      }
-      publishSpeakers();
+      const ids = speakingIds.getValue();
+      publishSpeakers(speaking ? [...ids, participantId] : ids.filter((id) => id !== participantId));
     }),
   ];
 }
