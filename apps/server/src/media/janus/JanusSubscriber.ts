@@ -36,8 +36,7 @@ function toStreamSettings(subscription: Subscription | undefined): StreamSetting
     send: subscription !== undefined,
     substream: subscription?.spatialLayer,
     min_delay: Math.round((subscription?.minPlayoutDelayMs ?? 0) / PLAYOUT_DELAY_UNIT_MS),
-    // A screen needs neither lip sync nor even frame intervals, so its frames are rendered on arrival.
-    max_delay: subscription?.source === 'screen' ? 0 : MAX_PLAYOUT_DELAY_MS / PLAYOUT_DELAY_UNIT_MS,
+    max_delay: MAX_PLAYOUT_DELAY_MS / PLAYOUT_DELAY_UNIT_MS,
   };
 }
 
