@@ -13,6 +13,8 @@ export interface Upload {
   files: PickedFile[];
   /** The server's ID for each file whose transfer has begun. */
   fileIds: string[];
+  /** Set if it was queued behind another upload, which the room may be discussing when this one finishes. */
+  keepsActiveItem: boolean;
   status: (typeof PENDING_STATUSES)[number] | 'paused' | 'failed' | 'shared';
   /** The file in progress, to which `sentBytes` and `errorCode` refer. */
   fileIndex: number;
@@ -41,7 +43,14 @@ const shareSlice = createSlice({
   reducers: {
     uploadQueued(state, { payload }: PayloadAction<Pick<Upload, 'id' | 'roomId' | 'files' | 'fileIds'>>) {
       state.uploads = state.uploads.filter(({ id }) => id !== payload.id);
-      state.uploads.push({ ...payload, status: 'queued', fileIndex: 0, sentBytes: 0, errorCode: undefined });
+      state.uploads.push({
+        ...payload,
+        keepsActiveItem: state.uploads.some(isUploadPending),
+        status: 'queued',
+        fileIndex: 0,
+        sentBytes: 0,
+        errorCode: undefined,
+      });
     },
     uploadChanged(state, { payload }: PayloadAction<{ id: string; changes: Partial<Upload> }>) {
       state.uploads = state.uploads.map((upload) =>

@@ -81,8 +81,13 @@ export const shareCommandSchemas = {
   /**
    * The client generates `itemId`; a photo with the ID of an existing photo item becomes its last page.
    * `roomId` is the room that the file was picked for, which the sender may have left during the upload.
+   * With `keepsActiveItem`, a new item does not replace the one that the room is viewing.
    */
-  'share.addFile': itemSchema.shape({ fileId: idField, roomId: idField.nullable() }),
+  'share.addFile': itemSchema.shape({
+    fileId: idField,
+    roomId: idField.nullable(),
+    keepsActiveItem: flagField.optional(),
+  }),
   'share.activate': itemSchema,
   'share.removeItem': itemSchema,
   'share.stop': object({ shareId: idField }),

@@ -9,6 +9,7 @@ import {
   selectIsPresenterConnected,
   selectPresenterName,
 } from '@/lib/share/shareSelectors';
+import { QueuedUploadList } from './QueuedUploads';
 import { EarlierUploads, SharedItems } from './ShareLists';
 import { ShareSources } from './ShareSources';
 import { TakeOverCard } from './TakeOver';
@@ -39,6 +40,7 @@ export function SharePanel(): ReactElement {
         <Banner tone="notice" icon="info" message={t('share.replacesDisconnected', { name })} />
       )}
       {share && isPresenter && <SharedItems share={share} />}
+      <QueuedUploadList />
       <ShareSources />
       <EarlierUploads />
       {share && isPresenter && <StopButton share={share} />}

@@ -36,6 +36,15 @@ async function startStalledUpload(state?) {
   return app.adapters.files.sendChunk.mock.calls[0][0].signal;
 }
 
+async function queuePdfBehindPhoto() {
+  app.adapters.files.pickFiles.mockResolvedValueOnce([PHOTO]);
+  await pickFrom('Photos');
+  await screen.findByText(/Preparing…/);
+  await pressButton(/^Share/);
+  await pressButton('PDF');
+  await screen.findByText('Waiting to upload · Labs.pdf');
+}
+
 function expectFileShared(commandCount = 1) {
   const command = { name: 'share.addFile', payload: { fileId: 'file-1', roomId: null } };
   return waitFor(() => expect(listShareCommands(app)).toMatchObject(Array(commandCount).fill(command)));
@@ -47,6 +56,24 @@ it('shares a file once the server has prepared it', async () => {
   await finishProcessing();
 
   await expectFileShared();
+});
+
+it('keeps the active item when a file that was queued behind another is shared', async () => {
+  await queuePdfBehindPhoto();
+
+  await finishProcessing();
+
+  await expectFileShared(2);
+  expect(listShareCommands(app).map(({ payload }) => payload.keepsActiveItem)).toEqual([false, true]);
+});
+
+it('cancels a queued upload from the share sheet', async () => {
+  await queuePdfBehindPhoto();
+  await pressButton(/^Share/);
+
+  await pressButton('Cancel uploading Labs.pdf');
+
+  expect(screen.queryByText(/Labs.pdf/, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 it('shares an earlier file again without uploading it', async () => {

@@ -61,6 +61,7 @@ async function transferFile(
 /** Shares each file as soon as it is ready, so that the room sees the first photo while the others upload. */
 export async function runUpload(run: UploadRun, upload: Upload): Promise<void> {
   const { meeting, signal, reportChange } = run;
+  const { id: itemId, roomId, keepsActiveItem } = upload;
   const fileIds = [...upload.fileIds];
   for (const [fileIndex, file] of upload.files.entries()) {
     reportChange({ status: 'uploading', fileIndex, sentBytes: 0 });
@@ -72,7 +73,7 @@ export async function runUpload(run: UploadRun, upload: Upload): Promise<void> {
     await waitUntilReady(run, fileId);
     assertNotAborted(signal);
     try {
-      await meeting.socket.sendCommand('share.addFile', { itemId: upload.id, fileId, roomId: upload.roomId });
+      await meeting.socket.sendCommand('share.addFile', { itemId, fileId, roomId, keepsActiveItem });
     } catch (error) {
       // The server deletes a file that stays unshared for an hour, so the next attempt has to send it anew.
       // The earlier files keep their IDs, or the item would get their pages twice.

@@ -10,6 +10,13 @@ import { shareSmallPhotos, startPresentation } from '../../../../test/support/sh
 const server = await setUpServer();
 const viewport = { x: 0.25, y: 0.5, width: 0.25, height: 0.125, rotation: 90 };
 
+async function addFileKeepingActiveItem(presenter) {
+  const itemId = randomUUID();
+  const fileId = await uploadFile(server, presenter, await generatePhoto());
+  await presenter.sendCommand('share.addFile', { itemId, fileId, roomId: null, keepsActiveItem: true });
+  return itemId;
+}
+
 describe('items', () => {
   it('makes photos that are added together one item with pages', async () => {
     const { viewer } = await startPresentation(server);
@@ -48,6 +55,23 @@ describe('items', () => {
     });
 
     expect(presenter.state.share).toBe(share);
+  });
+
+  it('adds a file without activating it when keepsActiveItem is set', async () => {
+    const { presenter, itemId } = await startPresentation(server);
+
+    await addFileKeepingActiveItem(presenter);
+
+    expect(presenter.state.share).toMatchObject({ activeItemId: itemId, items: [{ id: itemId }, {}] });
+  });
+
+  it('activates the first item of a share although keepsActiveItem is set', async () => {
+    const { presenter, shareId } = await startPresentation(server);
+    await presenter.sendCommand('share.stop', { shareId });
+
+    const itemId = await addFileKeepingActiveItem(presenter);
+
+    expect(presenter.state.share.activeItemId).toBe(itemId);
   });
 
   it('ignores a repeated share.addFile', async () => {

@@ -27,18 +27,21 @@ import {
 } from './queries';
 import { getItem, assertPageExists, getOwnShare, publishShare } from './service';
 
-/** Adds the item to `share`, or to a new share, as its active item. */
+/** Adds the item to `share`, or to a new share, whose first item is active despite `keepsActiveItem`. */
 async function createItem(
   { transaction, actor }: CommandContext,
   share: ShareSession | undefined,
   item: Pick<ShareItem, 'id' | 'kind'>,
+  keepsActiveItem = false,
 ): Promise<void> {
   assertItemCapacity(share?.items.length ?? 0);
   const shareId = share?.id ?? (await insertShare(transaction, actor, item.id));
   if (!(await insertItem(transaction, shareId, item))) {
     throw new AppError('invalid_request', `itemId ${item.id} is in use`);
   }
-  await updateActiveItem(transaction, shareId, item.id);
+  if (!keepsActiveItem) {
+    await updateActiveItem(transaction, shareId, item.id);
+  }
 }
 
 export async function addScreen(context: CommandContext): Promise<void> {
@@ -65,7 +68,7 @@ function getNextPhotoIndex(item: ShareItem, fileKind: FileKind): number {
 /** Sending the same command again changes nothing, so a client may repeat it after a lost acknowledgement. */
 export async function addFile(
   context: CommandContext,
-  { itemId, fileId, roomId }: CommandPayloads['share.addFile'],
+  { itemId, fileId, roomId, keepsActiveItem }: CommandPayloads['share.addFile'],
 ): Promise<void> {
   const { transaction, meeting, actor } = context;
   if (roomId !== actor.roomId) {
@@ -81,7 +84,7 @@ export async function addFile(
   const share = await claimPresenterRole(context);
   const item = share?.items.find(({ id }) => id === itemId);
   if (!item) {
-    await createItem(context, share, { id: itemId, kind: 'file' });
+    await createItem(context, share, { id: itemId, kind: 'file' }, keepsActiveItem);
   }
   const pageIndex = item ? getNextPhotoIndex(item, file.kind) : 0;
   await insertItemPages(transaction, { itemId, pageIndex }, fileId);
