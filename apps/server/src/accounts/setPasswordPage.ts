@@ -40,7 +40,7 @@ const TEXT: Record<Language, PasswordText> = {
     too_simple: '密码过于简单，请勿使用纯数字或重复字符。',
     mismatch: '两次输入的密码不一致，请重新输入。',
     savedTitle: '密码设置成功',
-    savedMessage: '请打开 App，使用以下邮箱和新密码登录。',
+    savedMessage: '请打开应用，使用以下邮箱和新密码登录。',
     openApp: '打开杏林会诊',
     expiredTitle: '链接已失效',
     expiredMessage: `链接 ${PASSWORD_LINK_LIFETIME_HOURS} 小时内有效，且只能使用一次。如已设置密码，请直接登录；否则请联系医院信息科重新获取。`,

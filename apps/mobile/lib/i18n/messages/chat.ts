@@ -6,7 +6,7 @@ export const chatMessages = defineMessages({
   emptyTitle: { en: 'No messages yet', zh: '暂无消息' },
   emptyHint: {
     en: 'Write to everyone in this room, or privately to one person.',
-    zh: '可发送给本会场的所有人，也可以私聊。',
+    zh: '可发给本会场所有人，也可私聊。',
   },
   to: { en: 'To', zh: '发送给' },
   sendTo: { en: 'Send to %{name}', zh: '发送给%{name}' },

@@ -33,7 +33,7 @@ export const commonErrorMessages = defineMessages({
     zh: '提交的内容有误，请检查后重试。',
   },
   payload_too_large: { en: 'That is too large to send.', zh: '内容过大，无法发送。' },
-  unauthorized: { en: 'Your session has expired.', zh: '会话已过期。' },
+  unauthorized: { en: 'Your session has expired.', zh: '身份验证已过期。' },
   forbidden: { en: 'You do not have permission to do that.', zh: '您没有权限进行此操作。' },
   not_found: { en: 'That is no longer available.', zh: '该内容已不存在。' },
   too_many_attempts: {

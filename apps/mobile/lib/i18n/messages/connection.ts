@@ -1,7 +1,7 @@
 import { defineMessages } from '../defineMessages';
 
 export const connectionMessages = defineMessages({
-  reconnecting: { en: 'Reconnecting…', zh: '正在重新连接…' },
+  reconnecting: { en: 'Reconnecting…', zh: '正在重连…' },
   participantReconnecting: { en: 'Reconnecting', zh: '正在重连' },
   disconnected: { en: 'Disconnected', zh: '连接已断开' },
   rejoin: { en: 'Rejoin', zh: '重新入会' },
@@ -29,12 +29,12 @@ export const connectionMessages = defineMessages({
   },
   audioOnly: { en: 'Audio-only mode', zh: '纯音频模式' },
   audioOnlyHint: {
-    en: 'Turns off your camera and hides others’ video. Shared content stays.',
-    zh: '关闭摄像头且不接收他人视频，仍可查看共享内容。',
+    en: 'Turns off all video. Shared content stays',
+    zh: '关闭自己和他人的视频，仍可查看共享内容',
   },
   showVideo: { en: 'Show video', zh: '恢复视频' },
   returnTitle: { en: 'You were in a meeting', zh: '您有一场会议尚未退出' },
-  returnAction: { en: 'Return to meeting', zh: '回到会议' },
+  returnAction: { en: 'Return to meeting', zh: '返回会议' },
   dismissReturn: { en: 'Dismiss', zh: '忽略' },
 });
 

@@ -9,7 +9,7 @@ export const fileMessages = defineMessages({
     en: 'Up to %{megabytes} MB a file. Photos taken here are not saved to your phone.',
     zh: '单个文件不超过 %{megabytes} MB。拍摄的照片不会存入相册。',
   },
-  cameraDeniedTitle: { en: 'Camera access is off', zh: '未开启相机权限' },
+  cameraDeniedTitle: { en: 'Camera access is off', zh: '未开启摄像头权限' },
   cameraDeniedMessage: {
     en: 'Allow the camera in system settings to take a photo.',
     zh: '请在系统设置中允许使用相机后再拍照。',
@@ -24,7 +24,7 @@ export const fileMessages = defineMessages({
   processing: { en: 'Preparing…', zh: '正在处理…' },
   paused: {
     en: 'Paused because sharing stopped or you changed rooms.',
-    zh: '共享已停止或您已切换会场，上传已暂停。',
+    zh: '由于共享已停止或您切换了会场，文件上传已暂停。',
   },
   resume: { en: 'Resume', zh: '继续' },
   retry: { en: 'Retry', zh: '重试' },

@@ -7,8 +7,8 @@ export const homeMessages = defineMessages({
   evening: { en: 'Good evening', zh: '晚上好' },
   guestTitle: { en: 'Consult a specialist', zh: '远程会诊，专家连线' },
   guestHint: {
-    en: 'Talk face to face and go through scans together. All you need is the meeting number.',
-    zh: '视频沟通，同屏阅片。凭会议号即可加入。',
+    en: 'Talk and read scans together. All you need is the meeting number.',
+    zh: '视频沟通，同屏阅片，凭会议号入会。',
   },
   hostTitle: { en: 'Hosting?', zh: '需要主持会诊？' },
   hostHint: { en: 'Schedule and record meetings', zh: '登录后可预约和录制会议' },
@@ -24,5 +24,5 @@ export const homeMessages = defineMessages({
   upNext: { en: 'Up next', zh: '即将开始' },
   seeAll: { en: 'See all', zh: '查看全部' },
   nothingScheduled: { en: 'Nothing scheduled', zh: '暂无会议安排' },
-  nothingScheduledHint: { en: 'Meetings that you schedule appear here.', zh: '您预约的会议将显示在这里。' },
+  nothingScheduledHint: { en: 'Your next meetings appear here.', zh: '您预约的会议将显示在这里。' },
 });

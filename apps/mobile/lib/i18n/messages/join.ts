@@ -10,7 +10,7 @@ export const joinMessages = defineMessages({
   name: { en: 'Your name', zh: '您的姓名' },
   namePlaceholder: { en: 'As others will see it', zh: '会议中显示的姓名' },
   passcode: { en: 'Passcode', zh: '会议密码' },
-  passcodePlaceholder: { en: 'If the host set one', zh: '如主持人设置了密码' },
+  passcodePlaceholder: { en: 'If the host set one', zh: '未设置密码可不填' },
   passcodeNotNeeded: { en: 'Not needed with this invitation', zh: '通过邀请入会，无需密码' },
   submit: { en: 'Join', zh: '加入' },
   notOpen: {

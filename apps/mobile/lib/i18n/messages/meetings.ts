@@ -8,11 +8,11 @@ export const meetingMessages = defineMessages({
   empty: { en: 'No meetings yet', zh: '暂无会议' },
   emptyHint: {
     en: 'Schedule a consultation, then send its number to the other hospital.',
-    zh: '预约一场会诊，再将会议号发给对方医院。',
+    zh: '预约后，将会议号发给对方医院。',
   },
   emptyPast: { en: 'No past meetings', zh: '暂无已结束的会议' },
   emptyPastHint: { en: 'Meetings appear here after they end.', zh: '会议结束后将显示在这里。' },
-  create: { en: 'Create', zh: '创建会议' },
+  create: { en: 'Create', zh: '预约会议' },
   live: { en: 'Live', zh: '进行中' },
   participantCount: { en: '%{count} in the meeting', zh: '%{count} 人在会中' },
   startsIn: { en: 'in %{count} min', zh: '%{count} 分钟后' },

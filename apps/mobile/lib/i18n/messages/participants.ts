@@ -50,13 +50,13 @@ export const participantMessages = defineMessages({
   muteAllTitle: { en: 'Mute everyone else?', zh: '将其他人全部静音？' },
   muteAllMessage: {
     en: 'This applies to the room you are in. People can unmute themselves.',
-    zh: '仅对您所在的会场生效，参会者可自行解除静音。',
+    zh: '仅限本会场，参会者可自行解除静音。',
   },
   mutedAll: { en: 'Everyone else is muted', zh: '已全体静音' },
 });
 
 export const participantErrorMessages = defineMessages({
   participant_not_found: { en: 'That person is no longer here', zh: '该参会者已离开' },
-  participant_denied: { en: 'The host did not admit you', zh: '主持人未允许您入会' },
+  participant_denied: { en: 'The host did not admit you', zh: '主持人未同意您入会' },
   connection_replaced: { en: 'You joined this meeting from somewhere else', zh: '您已在别处加入该会议' },
 });

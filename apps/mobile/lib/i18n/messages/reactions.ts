@@ -10,6 +10,6 @@ export const reactionMessages = defineMessages({
   thinking: { en: 'Thinking', zh: '思考' },
   heart: { en: 'Heart', zh: '爱心' },
   raiseHand: { en: 'Raise hand', zh: '举手' },
-  lowerHand: { en: 'Lower hand', zh: '放下手' },
+  lowerHand: { en: 'Lower hand', zh: '手放下' },
   handRaised: { en: 'Hand raised', zh: '已举手' },
 });

@@ -12,10 +12,10 @@ export const recordingMessages = defineMessages({
   stoppedNotice: { en: 'Recording has stopped.', zh: '录制已结束。' },
 
   start: { en: 'Start recording', zh: '开始录制' },
-  startHint: { en: 'Records the main room. Everyone is told.', zh: '仅录制主会场，所有成员都会收到提示' },
+  startHint: { en: 'Main room only. All are notified', zh: '仅录制主会场，并告知所有人' },
   stop: { en: 'Stop recording', zh: '结束录制' },
   stopHint: { en: 'The main room is being recorded', zh: '主会场正在录制' },
-  stopTitle: { en: 'Stop recording?', zh: '要结束录制吗？' },
+  stopTitle: { en: 'Stop recording?', zh: '结束录制？' },
   stopMessage: {
     en: 'The host will find the video under Recordings once it is processed.',
     zh: '视频生成后，主持人可在“录制”中查看。',
@@ -63,7 +63,7 @@ export const recordingMessages = defineMessages({
     en: 'Could not download the recording. Check your connection and free space.',
     zh: '录制文件下载失败，请检查网络和剩余存储空间。',
   },
-  deleteTitle: { en: 'Delete this recording?', zh: '要删除这段录制吗？' },
+  deleteTitle: { en: 'Delete this recording?', zh: '删除该录制？' },
   deleteMessage: {
     en: '“%{name}” will be deleted for good. Copies that you have shared are not affected.',
     zh: '“%{name}”将被永久删除，已分享的文件不受影响。',

@@ -8,7 +8,7 @@ export const shareMessages = defineMessages({
   screen: { en: 'Screen', zh: '屏幕' },
   screenHint: {
     en: 'Everyone sees your screen, notifications included',
-    zh: '所有人将看到您的屏幕，包括通知',
+    zh: '屏幕和通知对所有人可见',
   },
   addFile: { en: 'Add file', zh: '添加文件' },
   shareAgain: { en: 'Share again', zh: '再次共享' },
@@ -27,10 +27,10 @@ export const shareMessages = defineMessages({
     zh: '所有共享内容将关闭，批注也将被清除。',
   },
   presenting: { en: '%{name} is presenting', zh: '%{name}正在共享' },
-  presenterReconnecting: { en: '%{name} is reconnecting…', zh: '%{name}正在重新连接…' },
+  presenterReconnecting: { en: '%{name} is reconnecting…', zh: '%{name}正在重连…' },
   replacesDisconnected: {
     en: '%{name} has lost connection. What you share will replace theirs.',
-    zh: '%{name}已掉线，您共享的内容将替换其共享。',
+    zh: '%{name}已掉线，您可以直接接替共享。',
   },
   sharingScreen: { en: 'You are sharing your screen', zh: '您正在共享屏幕' },
   sharingScreenHint: {
@@ -58,7 +58,7 @@ export const shareMessages = defineMessages({
   pageLabel: { en: '%{title}, page %{number} of %{total}', zh: '%{title}，第 %{number} 页，共 %{total} 页' },
   previousPage: { en: 'Previous page', zh: '上一页' },
   nextPage: { en: 'Next page', zh: '下一页' },
-  goToPage: { en: 'Go to page', zh: '跳转页面' },
+  goToPage: { en: 'Go to page', zh: '选择页码' },
   readAll: { en: 'Read all pages', zh: '浏览全部页面' },
   readingAlone: { en: 'Only you see this', zh: '仅自己浏览' },
   backToPresenter: { en: 'Back to presenter', zh: '跟随共享者' },
