@@ -19,6 +19,8 @@ export interface DialogRequest {
   title: string;
   message: string;
   actions: DialogAction[];
+  /** Replaces Cancel in a dialog that reports something instead of asking. */
+  dismissLabel?: string;
 }
 
 export interface MenuRequest {

@@ -100,4 +100,5 @@ export const sizes = {
 export const shadows = {
   card: '0 2px 8px rgba(20, 83, 45, 0.07)',
   raised: '0 6px 14px rgba(21, 128, 61, 0.22)',
+  floating: '0 4px 24px rgba(2, 6, 23, 0.35)',
 } as const;

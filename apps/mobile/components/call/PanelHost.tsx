@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   // A panel that is open for a moment covers a corner of the stage instead of rearranging it.
-  floatingPanel: { position: 'absolute', right: 0, bottom: 0, maxHeight: '97%', boxShadow: shadows.raised },
+  floatingPanel: { position: 'absolute', right: 0, bottom: 0, maxHeight: '97%', boxShadow: shadows.floating },
 });

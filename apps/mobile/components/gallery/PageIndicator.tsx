@@ -56,7 +56,7 @@ export function PageIndicator({
       onPress={() => onPageChange((pageIndex + 1) % pageCount)}
     >
       {pageCount > MAX_DOT_COUNT ? (
-        <AppText variant="toolbar" color="callSecondary" isTabular>
+        <AppText variant="toolbar" color="callSecondary" isTabular style={styles.position}>
           {position}
         </AppText>
       ) : (
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.small,
   },
+  position: { marginBottom: -spacing.tiny },
   dot: { width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.placeholder },
   currentDot: { width: 16, backgroundColor: colors.callText },
 });

@@ -67,7 +67,7 @@ export const VideoTile = memo(function VideoTile({
             isMirrored={isMirrored}
           />
         ) : (
-          <Avatar name={participant.displayName} size={Math.min(MAX_AVATAR_SIZE, height * 0.4)} isSolid />
+          <Avatar name={participant.displayName} size={Math.min(MAX_AVATAR_SIZE, height / 3)} isSolid />
         )}
         <TileConnection participantId={participantId} />
         <TileReaction participantId={participantId} />

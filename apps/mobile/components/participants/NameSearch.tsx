@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, TextBox } from '@/components/ui';
+import { AppText, Column, IconDisc, TextBox } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
 
@@ -28,11 +28,12 @@ export function NameSearch({ query, onChange }: NameSearchProps): ReactElement {
 
 export function NoMatches(): ReactElement {
   return (
-    <Column gap="tiny" align="center" style={styles.noMatches}>
+    <Column gap="small" align="center" style={styles.noMatches}>
+      <IconDisc name="users" />
       <AppText variant="section">{t('participants.noMatches')}</AppText>
       <AppText isCentered>{t('participants.noMatchesHint')}</AppText>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ noMatches: { paddingVertical: spacing.section } });
+const styles = StyleSheet.create({ noMatches: { paddingVertical: spacing.medium } });

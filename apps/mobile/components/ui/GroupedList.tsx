@@ -19,7 +19,7 @@ interface GroupedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
 }
 
-/** The paged list of a tab screen, with all of its states. It has two columns on a tablet. */
+/** The paged list of a tab screen, with all of its states. It has two columns where they fit. */
 export function GroupedList<Item extends { id: string }>({
   query,
   header,
@@ -28,7 +28,8 @@ export function GroupedList<Item extends { id: string }>({
   renderGroupHeading,
   renderItem,
 }: GroupedListProps<Item>): ReactElement {
-  const columnCount = useFormFactor().isTablet ? 2 : 1;
+  const { isTablet, isWide } = useFormFactor();
+  const columnCount = isTablet || isWide ? 2 : 1;
   const refreshProps = usePullToRefresh(query.refetch);
   const sections = [...groupByKey(query.data ?? [], getGroupKey)].map(([key, items]) => ({
     key,
@@ -70,7 +71,7 @@ export function GroupedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { alignSelf: 'center', width: '100%', maxWidth: sizes.listWidth, padding: spacing.gutter },
-  emptyState: { paddingTop: spacing.section * 2 },
+  emptyState: { paddingTop: spacing.card },
   heading: { paddingTop: spacing.gutter },
   row: { paddingTop: spacing.medium },
 });

@@ -13,11 +13,11 @@ import {
   type Overlay,
 } from '@/lib/dialogs';
 import { t } from '@/lib/i18n';
-import { colors, radii, spacing } from '@/lib/theme';
+import { colors, radii, sizes, spacing } from '@/lib/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ActionRow } from './ListRow';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 
 function runAction(action: { onPress: () => void }): void {
   // Dismissing first lets the action open another overlay.
@@ -38,24 +38,28 @@ function DialogContent({ title, message, actions }: DialogRequest): ReactElement
 }
 
 function MenuContent({ title, actions }: MenuRequest): ReactElement {
+  const { isShort } = useFormFactor();
   return (
     <>
       <AppText variant="cardTitle" numberOfLines={2}>
         {title}
       </AppText>
-      <Column>
+      <Row style={styles.menuActions}>
         {actions
           .filter((action) => action !== false)
           .map(({ label, ...action }, index) => (
-            <ActionRow key={index} title={label} {...action} onPress={() => runAction(action)} />
+            <Column key={index} style={isShort ? styles.halfRow : styles.fullRow}>
+              <ActionRow title={label} {...action} onPress={() => runAction(action)} />
+            </Column>
           ))}
-      </Column>
+      </Row>
     </>
   );
 }
 
 function OverlayCard({ overlay }: { overlay: Overlay }): ReactElement {
-  const { isTablet } = useFormFactor();
+  const { isTablet, isShort } = useFormFactor();
+  const dismissLabel = overlay.kind === 'dialog' ? overlay.dismissLabel : undefined;
   useBackButton(dismissOverlay);
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -67,11 +71,11 @@ function OverlayCard({ overlay }: { overlay: Overlay }): ReactElement {
           aria-modal
           aria-label={overlay.title}
           onAccessibilityEscape={dismissOverlay}
-          style={styles.card}
+          style={[styles.card, isShort && styles.wideCard]}
         >
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
             {overlay.kind === 'dialog' ? <DialogContent {...overlay} /> : <MenuContent {...overlay} />}
-            <Button variant="tonal" label={t('common.cancel')} onPress={dismissOverlay} />
+            <Button variant="tonal" label={dismissLabel ?? t('common.cancel')} onPress={dismissOverlay} />
           </ScrollView>
         </Column>
       </SafeAreaView>
@@ -111,6 +115,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
     backgroundColor: colors.card,
   },
+  wideCard: { maxWidth: sizes.formWidth },
+  menuActions: { flexWrap: 'wrap' },
+  fullRow: { width: '100%' },
+  halfRow: { width: '50%', paddingRight: spacing.small },
   content: { gap: spacing.small, padding: spacing.gutter },
   message: { marginBottom: spacing.medium },
 });

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing, type ToneName } from '@/lib/theme';
+import { useFormFactor } from '@/hooks/useFormFactor';
+import { radii, shadows, sizes, spacing, type ToneName } from '@/lib/theme';
 import { Banner } from './Banner';
 import type { IconName } from './Icon';
 
 const TOAST_DURATION_MS = 4000;
-// Toasts appear under a screen's header, so that Back and Leave stay within reach.
-const HEADER_HEIGHT = 68;
+// A toast must not hide Back, Leave or a sheet's Close. On a wide screen it fits between them.
+const WIDE_SCREEN_OFFSET = spacing.small;
+const NARROW_SCREEN_OFFSET = 134;
 
 interface Appearance {
   tone: ToneName;
@@ -23,13 +25,16 @@ const APPEARANCES: Record<string, Appearance> = {
 
 function Toast({ message }: MessageComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const offset = useFormFactor().isWide ? WIDE_SCREEN_OFFSET : NARROW_SCREEN_OFFSET;
   return (
-    <View style={[styles.toast, { paddingTop: insets.top + HEADER_HEIGHT }]}>
-      <Banner
-        {...(APPEARANCES[message.type ?? 'info'] ?? DEFAULT_APPEARANCE)}
-        message={message.message}
-        isSilent
-      />
+    <View style={[styles.frame, { paddingTop: insets.top + offset }]}>
+      <View style={styles.toast}>
+        <Banner
+          {...(APPEARANCES[message.type ?? 'info'] ?? DEFAULT_APPEARANCE)}
+          message={message.message}
+          isSilent
+        />
+      </View>
     </View>
   );
 }
@@ -50,5 +55,6 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  toast: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth, paddingHorizontal: spacing.gutter },
+  toast: { borderRadius: radii.input, boxShadow: shadows.floating },
+  frame: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth, paddingHorizontal: spacing.gutter },
 });

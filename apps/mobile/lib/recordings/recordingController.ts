@@ -37,6 +37,7 @@ export function startRecordingController(meeting: ActiveMeeting, { store }: AppS
         actions: [
           { label: t('hostControls.title'), onPress: () => store.dispatch(panelOpened('hostControls')) },
         ],
+        dismissLabel: t('common.close'),
       });
     } else if (selectAnnouncedId(current) !== selectAnnouncedId(previous)) {
       showToast(t(selectNoticeKey(current)));

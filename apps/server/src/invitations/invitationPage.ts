@@ -23,27 +23,28 @@ const TEXT: Record<Language, InvitationText> = {
     weChatHint: '微信内无法打开其他应用。请点击右上角“···”，选择在浏览器中打开。',
     help: '点击后没有反应？请联系医院信息科安装杏林会诊，然后重新打开此链接。',
     incompleteTitle: '链接不完整',
-    incompleteHint: '请对方重新发送邀请，或打开杏林会诊后输入会议号。',
+    incompleteHint: '请对方重发邀请，或在应用中输入会议号。',
   },
 };
 
 interface PageValues {
   text: InvitationText;
-  invitation?: { formattedNumber: string; appUrl: string; isWeChat: boolean };
+  appUrl: string;
+  invitation?: { formattedNumber: string; isWeChat: boolean };
 }
 
 const renderPage = createPageRenderer<PageValues>(new URL('invitation.hbs', import.meta.url));
 
 export function renderInvitationPage(language: Language, number: string, isWeChat: boolean): string {
   const text = TEXT[language];
-  const appUrl = `${APP_URL_SCHEME}://join/${number}`;
   return renderPage(language, text.title, {
     text,
-    invitation: { formattedNumber: formatMeetingNumber(number), appUrl, isWeChat },
+    appUrl: `${APP_URL_SCHEME}://join/${number}`,
+    invitation: { formattedNumber: formatMeetingNumber(number), isWeChat },
   });
 }
 
 export function renderIncompleteLinkPage(language: Language): string {
   const text = TEXT[language];
-  return renderPage(language, text.incompleteTitle, { text });
+  return renderPage(language, text.incompleteTitle, { text, appUrl: `${APP_URL_SCHEME}://` });
 }
