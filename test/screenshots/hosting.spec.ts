@@ -1,7 +1,7 @@
 import { createAccount, scheduleMeeting } from '../support/scenarios';
 import { HOUR_MS } from '../support/time';
 import { captureScreen, expect, test } from './fixtures';
-import { SAMPLE_DATA, startSampleMeeting } from './sampleData';
+import { SAMPLE_DATA, scheduleSampleMeeting, startSampleMeeting } from './sampleData';
 
 function getTimeInHours(hourCount) {
   return new Date((Math.floor(Date.now() / HOUR_MS) + hourCount) * HOUR_MS).toISOString();
@@ -57,7 +57,7 @@ test('a host without meetings', async ({ openApp, server, language }) => {
   await captureScreen(app, 'home-host-empty');
   await app.getTab('meetings.tab').click();
   await captureScreen(app, 'meetings-empty');
-  await app.getButton('meetings.create').click();
+  await app.getButton('meetings.create').last().click();
   await captureScreen(app, 'editor-new');
 });
 
@@ -73,4 +73,22 @@ test('My Meetings while loading, failing and offline', async ({ openApp, server,
   await captureScreen(app, 'meetings-error');
   await app.page.context().setOffline(true);
   await captureScreen(app, 'meetings-offline');
+});
+
+test("a host's confirmations", async ({ openApp, server, language }) => {
+  const { account } = await scheduleSampleMeeting(server, language, { startAt: getTimeInHours(72) });
+  const app = await openApp({ account });
+  await app.getButton('meetings.start').click();
+  await captureScreen(app, 'meetings-start-early');
+  await app.tapDialogButton('common.cancel');
+  await app.getButton('home.schedule').click();
+  await app.getField('join.passcode').fill('12');
+  await app.getButton('editor.save').click();
+  await captureScreen(app, 'editor-invalid');
+  await app.getButton('common.close').click();
+  await captureScreen(app, 'editor-discard');
+  await app.tapDialogButton('editor.discard');
+  await app.getButton('account.settings').click();
+  await app.getButton('account.signOut').click();
+  await captureScreen(app, 'settings-sign-out');
 });

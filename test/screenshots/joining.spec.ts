@@ -57,3 +57,15 @@ test('admission denied', async ({ openApp, server, language }) => {
   await expect(app.getText('errors.participant_denied')).toBeVisible();
   await captureScreen(app, 'home-denied');
 });
+
+test('the leave prompt of a guest, who is then removed', async ({ openApp, server, language }) => {
+  const { meeting, host } = await startSampleMeeting(server, language);
+  const app = await openApp();
+  await app.joinCall(meeting, SAMPLE_DATA[language].guestName);
+  await app.getButton('call.leave').click();
+  await captureScreen(app, 'call-leave-guest');
+  await app.tapDialogButton('common.cancel');
+  await host.sendCommand('participant.remove', { participantId: host.state.participants[1].id });
+  await expect(app.getText('errors.participant_removed')).toBeVisible();
+  await captureScreen(app, 'home-removed');
+});

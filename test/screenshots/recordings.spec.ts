@@ -1,5 +1,5 @@
 import { startRecording, stopRecording, waitForRecording } from '../support/recordings';
-import { joinAsHost, scheduleMeeting } from '../support/scenarios';
+import { createAccount, joinAsHost, scheduleMeeting } from '../support/scenarios';
 import { advanceTime, MINUTE_MS } from '../support/time';
 import { captureScreen, expect, test } from './fixtures';
 import { SAMPLE_DATA, scheduleSampleMeeting, startSampleMeeting } from './sampleData';
@@ -47,6 +47,19 @@ test('Recordings in every status', async ({ openApp, server, language }) => {
   await captureScreen(app, 'recordings-menu');
   await app.tapDialogButton('common.delete');
   await captureScreen(app, 'recordings-delete');
+});
+
+test('Recordings while loading, failing and offline', async ({ openApp, server, language }) => {
+  const app = await openApp({ account: await createAccount(server, SAMPLE_DATA[language].host) });
+  const heldRoutes = [];
+  await app.page.route('**/recordings', (route) => heldRoutes.push(route));
+  await app.getTab('recordings.title').click();
+  await captureScreen(app, 'recordings-loading');
+  await heldRoutes[0].abort();
+  await expect(app.getText('common.loadFailed')).toBeVisible();
+  await captureScreen(app, 'recordings-error');
+  await app.page.context().setOffline(true);
+  await captureScreen(app, 'recordings-offline');
 });
 
 test('the player', async ({ openApp, server, language }) => {

@@ -72,6 +72,21 @@ test('presenting a screen, an ECG and a PDF', async ({ openApp, server, language
   await captureScreen(app, 'share-stop-dialog');
 });
 
+test('the confirmations before marks are erased', async ({ openApp, server, language }) => {
+  const { app } = await joinSampleCall({ openApp, server, language });
+  const { ecg } = TITLES[language];
+  await pickFiles(app, 'library', await drawEcg(`${ecg}.jpg`));
+  await waitForDetail(app, ecg, 1, 1);
+  await app.getButton('share.draw').click();
+  await dragAcross(getSharedPage(app, ecg, 1, 1), listCirclePoints(0.6, 0.425, 0.06));
+  await app.getButton('share.clear').click();
+  await captureScreen(app, 'share-clear-dialog');
+  await app.tapDialogButton('common.cancel');
+  await app.tapToolbarButton('share.title');
+  await app.getButton('share.removeItem', { title: ecg }).click();
+  await captureScreen(app, 'share-remove-dialog');
+});
+
 test('viewing, drawing and reading', async ({ openApp, server, language }) => {
   const { app, host } = await joinSampleCall({ openApp, server, language });
   await host.sendCommand('share.addScreen', {});
