@@ -1,7 +1,7 @@
 import { selectParticipant, type TakeOverRequest } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
-import { AppText, Banner, Button, Card, IconDisc } from '@/components/ui';
+import { AppText, Banner, Button, Card, ListRow } from '@/components/ui';
 import { useServerClock } from '@/hooks/useClock';
 import { useCommand } from '@/hooks/useCommand';
 import { useIsModerator, useMeetingState } from '@/hooks/useMeetingState';
@@ -17,12 +17,8 @@ export function TakeOverCard(): ReactElement {
   const request = useCommand('share.requestTakeOver');
   return (
     <>
-      <Card gap="small" align="center">
-        <IconDisc name="cast" size={56} />
-        <AppText variant="section" isCentered>
-          {t('share.presenting', { name })}
-        </AppText>
-        <AppText isCentered>{t('share.takeOverHint')}</AppText>
+      <Card hasRows>
+        <ListRow icon="cast" title={t('share.presenting', { name })} hint={t('share.takeOverHint')} />
       </Card>
       <Button
         label={t(hasRequested ? 'share.takeOverWaiting' : 'share.requestTakeOver')}

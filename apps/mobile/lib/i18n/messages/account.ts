@@ -10,14 +10,14 @@ export const accountMessages = defineMessages({
   signInContinue: { en: 'Continue to sign in', zh: '前往登录' },
   scheduleBenefit: { en: 'Schedule consultations', zh: '预约会诊' },
   scheduleBenefitHint: {
-    en: 'Each gets a number that anyone can join by',
+    en: 'Others join by number',
     zh: '自动生成会议号，对方凭号即可加入',
   },
   moderateBenefit: { en: 'Run the meeting', zh: '主持会议' },
-  moderateBenefitHint: { en: 'Waiting room, spotlight and breakout rooms', zh: '等候室、焦点视频、分组讨论' },
+  moderateBenefitHint: { en: 'Waiting room, spotlight, breakouts', zh: '等候室、焦点视频、分组讨论' },
   recordBenefit: { en: 'Keep a record', zh: '留存记录' },
   recordBenefitHint: {
-    en: 'Recordings include the scans you discussed',
+    en: 'Recordings include shared scans',
     zh: '录制内容包含会上讨论的影像和报告',
   },
   noAccountHint: {
@@ -37,7 +37,7 @@ export const accountMessages = defineMessages({
   languageName: { en: 'English', zh: '简体中文' },
   languageNote: {
     en: 'Follows system language; restart the app after changing it',
-    zh: '跟随系统语言，更改后请重启应用',
+    zh: '跟随系统，重启应用后生效',
   },
   version: { en: 'Xinglin %{version}', zh: '杏林会诊 %{version}' },
 });

@@ -7,7 +7,7 @@ export const fileMessages = defineMessages({
   camera: { en: 'Take a photo', zh: '拍照' },
   limitsHint: {
     en: 'Up to %{megabytes} MB a file. Photos taken here are not saved to your phone.',
-    zh: '单个文件不超过 %{megabytes} MB。拍摄的照片不会存入相册。',
+    zh: '单个文件限 %{megabytes} MB，拍摄的照片不会存入相册。',
   },
   cameraDeniedTitle: { en: 'Camera access is off', zh: '未开启摄像头权限' },
   cameraDeniedMessage: {
