@@ -55,5 +55,12 @@ test('a meeting moves to another instance when its own is down', async ({
 
   await instances.find(({ url }) => url === instanceUrl).kill();
 
-  expect(await openMediaSession(server, host)).not.toBe(instanceUrl);
+  // Until the server has seen the connection close, it answers `media_unavailable`, and the app asks again.
+  await expect
+    .poll(() =>
+      openMediaSession(server, host).catch((error) => {
+        expect(error.code).toBe('media_unavailable');
+      }),
+    )
+    .toBe(instances.find(({ url }) => url !== instanceUrl).url);
 });
