@@ -101,7 +101,7 @@ describe('audio-only mode', () => {
     await joinCall();
     await waitFor(() => expect(countVideos()).toBe(2));
     await pressButton('More');
-    fireEvent(await screen.findByRole('switch', { name: 'Audio-only mode' }), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Audio-only mode'), 'valueChange', true);
     fireEvent.press(within(screen.getByLabelText('More')).getByRole('button', { name: 'Close' }));
   }
 
