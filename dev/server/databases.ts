@@ -40,7 +40,11 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  // DROP DATABASE WITH (FORCE) fails for an ordinary role while an autovacuum worker is connected.
   await runMaintenanceQuery(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
   );
+  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }
