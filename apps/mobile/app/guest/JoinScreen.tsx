@@ -84,7 +84,7 @@ function JoinForm({
     resolve.mutate(
       { ...values, invitationToken: invitation?.invitationToken },
       {
-        onSuccess: (grant) => openMeeting(services, grant, values.name),
+        onSuccess: (result) => openMeeting(services, result, values.name),
         onError: handleRefusal,
       },
     );

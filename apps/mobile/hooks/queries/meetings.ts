@@ -6,7 +6,6 @@ import {
 } from '@tanstack/react-query';
 import type {
   HostedMeeting,
-  JoinGrant,
   MeetingInput,
   MeetingPeriod,
   NewMeetingInput,
@@ -18,6 +17,7 @@ import { useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { openMeeting } from '@/lib/meeting/openMeeting';
+import { requestGrant, type GrantResult } from '@/lib/meeting/requestGrant';
 import { ACCOUNT_QUERY_KEY } from '@/lib/queryClient';
 import type { AppServices } from '@/lib/services';
 
@@ -30,11 +30,8 @@ function invalidateLists({ queryClient }: AppServices): void {
 }
 
 async function startMeeting(services: AppServices, meetingId: string): Promise<void> {
-  const { installationId } = services.store.getState().identity;
-  const { data: grant } = await services.account.api.post<JoinGrant>(`/meetings/${meetingId}/start`, {
-    installationId,
-  });
-  openMeeting(services, grant, grant.meeting.hostName);
+  const result = await requestGrant(services, `/meetings/${meetingId}/start`);
+  openMeeting(services, result, result.grant.meeting.hostName);
 }
 
 /** `isVisible` keeps the list refreshing while its screen is in front. */
@@ -103,12 +100,7 @@ export function useMeetNow(): UseMutationResult<void, Error, { id: string; title
   });
 }
 
-export function useResolveMeeting(): UseMutationResult<JoinGrant, Error, ResolveRequest> {
-  const { account, store } = useServices();
-  return useMutation({
-    mutationFn: async (request) => {
-      const { installationId } = store.getState().identity;
-      return (await account.api.post<JoinGrant>('/meetings/resolve', { ...request, installationId })).data;
-    },
-  });
+export function useResolveMeeting(): UseMutationResult<GrantResult, Error, ResolveRequest> {
+  const services = useServices();
+  return useMutation({ mutationFn: (request) => requestGrant(services, '/meetings/resolve', request) });
 }

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { io } from 'socket.io-client';
 import { MeetingSocket } from './MeetingSocket';
+import { startSocketAttempt } from './socketAttempt';
 
 jest.mock('socket.io-client');
 
@@ -49,10 +50,10 @@ class FakeSocket extends EventEmitter {
   }
 }
 
-async function connectSocket() {
+async function connectSocket(firstAttempt?) {
   const onEvent = jest.fn();
   const socket = new MeetingSocket('http://server.invalid', { participantToken: 'token' }, onEvent);
-  socket.connect();
+  socket.connect(firstAttempt);
   await jest.advanceTimersByTimeAsync(1020);
   return { socket, onEvent };
 }
@@ -148,5 +149,25 @@ it('reconnects when the late authentication of an abandoned socket replaces the 
   await jest.advanceTimersByTimeAsync(100);
 
   expect(onEvent).not.toHaveBeenCalledWith(expect.objectContaining({ name: 'connection.close' }));
+  expect(socket.status.getValue()).toBe('connected');
+});
+
+it('authenticates on a socket that opened before the grant arrived', async () => {
+  const attempt = startSocketAttempt('http://server.invalid');
+  await jest.advanceTimersByTimeAsync(100);
+
+  await connectSocket(attempt);
+
+  expect(sockets).toMatchObject([{ connected: true, auth: { participantToken: 'token' } }]);
+});
+
+it('opens another socket if the first failed before the grant arrived', async () => {
+  isLinkUp = false;
+  const attempt = startSocketAttempt('http://server.invalid');
+  await jest.advanceTimersByTimeAsync(5000);
+  isLinkUp = true;
+
+  const { socket } = await connectSocket(attempt);
+
   expect(socket.status.getValue()).toBe('connected');
 });

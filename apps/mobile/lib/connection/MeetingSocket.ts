@@ -21,6 +21,7 @@ import { EventEmitter } from 'eventemitter3';
 import type { Socket } from 'socket.io-client';
 import { ValueStore, type Unsubscribe } from '../ValueStore';
 import { getSocketLiveness, HEARTBEAT_INTERVAL_MS, type SocketTimes } from './retryPolicy';
+import type { SocketAttempt } from './socketAttempt';
 import { SocketConnector } from './SocketConnector';
 
 export type ConnectionStatus = 'connecting' | 'connected' | 'reconnecting' | 'disconnected';
@@ -72,11 +73,11 @@ export class MeetingSocket {
   getServerTimeMs = (): number => Date.now() + this.clockOffsetMs;
 
   /** Connects at once, in place of any current socket. */
-  connect(): void {
+  connect(firstAttempt?: SocketAttempt): void {
     this.closeSocket();
     this.times.silentSinceMs = Date.now();
     this.heartbeatTimer ??= setInterval(() => this.checkLiveness(), HEARTBEAT_INTERVAL_MS);
-    this.connector.restartAttempts();
+    this.connector.restartAttempts(firstAttempt);
     if (this.status.getValue() !== 'connecting') {
       this.startReconnecting();
     }

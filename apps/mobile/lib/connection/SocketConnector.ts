@@ -1,19 +1,11 @@
 import type { SocketAuth } from '@xinglin/protocol';
-import { io, type Socket } from 'socket.io-client';
-import { CONNECT_TIMEOUT_MS, getRetryDelayMs } from './retryPolicy';
+import type { Socket } from 'socket.io-client';
+import { getRetryDelayMs } from './retryPolicy';
+import { abortSocketAttempt, startSocketAttempt, type SocketAttempt } from './socketAttempt';
 
-/** Engine.IO leaves a WebSocket that is still opening to finish, and later attempts can queue behind it. */
-function abortSocket(socket: Socket): void {
-  socket.disconnect();
-  socket.io.engine.transport.close();
-}
-
-/**
- * Opens a WebSocket to the server, retrying with backoff. It does not authenticate, so an attempt leaves the
- * participant's current socket untouched.
- */
+/** Opens a WebSocket to the server, retrying with backoff. */
 export class SocketConnector {
-  private pendingSocket: Socket | undefined;
+  private pendingAttempt: SocketAttempt | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private attemptCount = 0;
   private attemptedAtMs = 0;
@@ -26,7 +18,7 @@ export class SocketConnector {
 
   /** Does nothing while an attempt is scheduled or in progress. */
   scheduleAttempt(): void {
-    if (this.pendingSocket || this.retryTimer !== undefined) {
+    if (this.pendingAttempt || this.retryTimer !== undefined) {
       return;
     }
     const delayMs = getRetryDelayMs(this.attemptCount) - Math.abs(Date.now() - this.attemptedAtMs);
@@ -37,43 +29,41 @@ export class SocketConnector {
     }
   }
 
-  restartAttempts(): void {
+  restartAttempts(firstAttempt?: SocketAttempt): void {
     this.cancelAttempts();
-    this.openSocket();
+    this.openSocket(firstAttempt);
   }
 
   /** Also resets the backoff. */
   cancelAttempts(): void {
     clearTimeout(this.retryTimer);
-    if (this.pendingSocket) {
-      abortSocket(this.pendingSocket);
+    if (this.pendingAttempt) {
+      abortSocketAttempt(this.pendingAttempt);
     }
     this.retryTimer = undefined;
-    this.pendingSocket = undefined;
+    this.pendingAttempt = undefined;
     this.attemptCount = 0;
   }
 
-  private openSocket(): void {
-    const socket = io(this.serverUrl, {
-      auth: this.auth,
-      transports: ['websocket'],
-      timeout: CONNECT_TIMEOUT_MS,
-      forceNew: true,
-      autoConnect: false,
-      reconnection: false,
-    });
+  private openSocket(attempt = startSocketAttempt(this.serverUrl)): void {
     this.retryTimer = undefined;
-    this.pendingSocket = socket;
+    this.pendingAttempt = attempt;
     this.attemptCount += 1;
     this.attemptedAtMs = Date.now();
-    socket.io.open((error) => {
-      this.pendingSocket = undefined;
-      if (error) {
-        abortSocket(socket);
-        this.scheduleAttempt();
-      } else {
-        this.onOpen(socket);
-      }
-    });
+    void attempt.hasOpened.then((hasOpened) => this.finishAttempt(attempt, hasOpened));
+  }
+
+  private finishAttempt(attempt: SocketAttempt, hasOpened: boolean): void {
+    if (attempt !== this.pendingAttempt) {
+      return;
+    }
+    this.pendingAttempt = undefined;
+    if (hasOpened) {
+      attempt.socket.auth = this.auth;
+      this.onOpen(attempt.socket);
+    } else {
+      abortSocketAttempt(attempt);
+      this.scheduleAttempt();
+    }
   }
 }

@@ -6,6 +6,7 @@ import { ACCOUNT_QUERY_KEY } from '../queryClient';
 import type { AppServices } from '../services';
 import { ActiveMeeting } from './ActiveMeeting';
 import { MEETING_CONTROLLERS } from './controllers';
+import type { GrantResult } from './requestGrant';
 
 function exitMeetingScreen({ meeting }: JoinGrant, reason: CloseReason): void {
   dismissOverlay();
@@ -48,7 +49,11 @@ export function startParticipation(
 }
 
 /** Connects with the grant and shows the meeting's screen until the participation closes. */
-export function openMeeting(services: AppServices, grant: JoinGrant, displayName: string): void {
-  startParticipation(services, grant, displayName).socket.connect();
+export function openMeeting(
+  services: AppServices,
+  { grant, socketAttempt }: GrantResult,
+  displayName: string,
+): void {
+  startParticipation(services, grant, displayName).socket.connect(socketAttempt);
   navigationRef.navigate('Meeting');
 }
