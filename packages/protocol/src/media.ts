@@ -25,6 +25,7 @@ const publisherSdpField = string().strict().max(MAX_PUBLISHER_SDP_LENGTH);
 const videoDemandSchema = object({
   participantId: idField,
   spatialLayer: number().strict().required().integer().min(0).max(2),
+  isFrameRateHalved: flagField.optional(),
   minPlayoutDelayMs: number().strict().integer().min(0).max(1000),
 });
 /** A camera that the client shows, and the simulcast layer it asks for; 0 is the lowest. */

@@ -20,6 +20,7 @@ export interface Subscription {
   participantId: string;
   source: MediaSource;
   spatialLayer: number;
+  isFrameRateHalved?: boolean;
   minPlayoutDelayMs?: number;
 }
 

@@ -9,18 +9,18 @@ const CLEAR_SAMPLE = { downlinkLossRatio: 0, uplinkLossRatio: 0, queueDelayMs: 0
 
 const buildTiles = (ids, size = 400) =>
   [...ids].map((participantId) => ({ participantId, size, isSpeaker: participantId === 's' }));
+const formatCamera = ({ participantId, spatialLayer, isFrameRateHalved }) =>
+  `${participantId}${spatialLayer}${isFrameRateHalved ? '/2' : ''}`;
 const formatAllocation = ({ cameras, isScreenPaused }) =>
-  isScreenPaused
-    ? 'no screen'
-    : cameras.map((camera) => camera.participantId + camera.spatialLayer).join(' ');
+  isScreenPaused ? 'no screen' : cameras.map(formatCamera).join(' ');
 
 /** The allocation after each second on a link that `getLink` describes. */
 function simulateDownlink(durationSeconds, getLink) {
   const allocations = listAllocations(buildTiles('abcs'), 'none');
   let state = INITIAL_DOWNLINK_STATE;
   return Array.from({ length: durationSeconds }, (_, second) => {
-    const { capacityKbps = Infinity, randomLossRatio = 0 } = getLink(second);
-    const sentKbps = selectAllocation(allocations, state).requiredKbps;
+    const { capacityKbps = Infinity, randomLossRatio = 0, retransmittedKbps = 0 } = getLink(second);
+    const sentKbps = selectAllocation(allocations, state).requiredKbps + retransmittedKbps;
     const receivedKbps = Math.min(sentKbps, capacityKbps) * (1 - randomLossRatio);
     const downlinkLossRatio = 1 - receivedKbps / sentKbps;
     const queueDelayMs = sentKbps > capacityKbps ? 200 : 0;
@@ -42,10 +42,10 @@ function simulateUplink(durationSeconds, getSample, sendsBothDevices = true) {
 }
 
 describe('video allocation', () => {
-  it("gives up others' quality, then their video, then the speaker's, and the screen last", () => {
+  it("gives up resolution, then frame rate, then others' video, then the speaker's, and the screen last", () => {
     expect(listAllocations(buildTiles('abs', 800), 'screen').map(formatAllocation)).toEqual([
       ...['s2 a2 b2', 's2 a1 b1', 's2 a0 b0', 's1 a0 b0', 's0 a0 b0'],
-      ...['s0 a0', 's0', '', 'no screen'],
+      ...['s0/2 a0/2 b0/2', 's0/2 a0/2', 's0/2', '', 'no screen'],
     ]);
   });
 
@@ -58,8 +58,8 @@ describe('video allocation', () => {
   it('leaves room for a shared file', () => {
     const allocations = listAllocations(buildTiles('abcs'), 'file');
 
-    expect(formatAllocation(selectAllocation(allocations, { budgetKbps: 420, canPauseVideo: true }))).toBe(
-      's0',
+    expect(formatAllocation(selectAllocation(allocations, { budgetKbps: 300, canDropFrames: true }))).toBe(
+      's0/2',
     );
   });
 });
@@ -73,15 +73,30 @@ describe('downlink', () => {
     expect(simulateDownlink(1, () => ({ capacityKbps: 500 }))).toEqual(['s0 a0 b0 c0']);
   });
 
-  it('keeps only the speaker at 200 kbit/s', () => {
-    expect(simulateDownlink(4, () => ({ capacityKbps: 200 })).at(-1)).toBe('s0');
+  it('keeps four tiles at half the frame rate at 300 kbit/s', () => {
+    expect(simulateDownlink(4, () => ({ capacityKbps: 300 })).at(-1)).toBe('s0/2 a0/2 b0/2 c0/2');
   });
 
-  it('pauses all video at 120 kbit/s', () => {
-    expect(simulateDownlink(4, () => ({ capacityKbps: 120 })).at(-1)).toBe('');
+  it('keeps only the speaker at 150 kbit/s', () => {
+    expect(simulateDownlink(4, () => ({ capacityKbps: 150 })).at(-1)).toBe('s0/2');
   });
 
-  it('lowers the layers but pauses nothing under random loss', () => {
+  it('pauses all video at 100 kbit/s', () => {
+    expect(simulateDownlink(4, () => ({ capacityKbps: 100 })).at(-1)).toBe('');
+  });
+
+  it('halves the frame rate for only 4 s when retransmissions overload a link that is large enough', () => {
+    const history = simulateDownlink(15, (second) => ({
+      capacityKbps: 500,
+      retransmittedKbps: second < 3 ? 300 : 0,
+    }));
+
+    expect(history.filter((allocation) => allocation !== 's0 a0 b0 c0')).toEqual(
+      Array(4).fill('s0/2 a0/2 b0/2 c0/2'),
+    );
+  });
+
+  it('lowers the layers but drops no frames under random loss', () => {
     const history = simulateDownlink(120, () => ({ randomLossRatio: 0.2 }));
 
     expect([...new Set(history)]).toEqual(['s1 a0 b0 c0', 's0 a0 b0 c0']);

@@ -1,5 +1,6 @@
 import type { LinkSample } from './LinkSampler';
 import {
+  hasDroppedFrames,
   hasPausedVideo,
   selectAllocation,
   type DownlinkLimit,
@@ -14,12 +15,17 @@ const MIN_OVERLOADED_SAMPLE_COUNT = 2;
 const MAX_OVERLOADED_SAMPLE_COUNT = 5;
 const USABLE_THROUGHPUT_RATIO = 0.9;
 
+/**
+ * Retransmissions of a higher layer overload the link for a few seconds, even if the current one fits. A `drain`
+ * is a short decrease that makes room for them, and a `restore` undoes it. A `probe` tests for more capacity.
+ */
+type BudgetChange = 'decrease' | 'drain' | 'restore' | 'probe';
+
 export interface DownlinkState extends DownlinkLimit {
+  lastChange: BudgetChange;
   changedAtMs: number;
-  /** Whether the last change raised the budget. */
-  isProbing: boolean;
   stableSinceMs: number;
-  /** How long the link must be stable after a decrease before the budget rises. */
+  /** How long the link must be stable before the first probe. */
   holdMs: number;
   /** The throughput of each of the latest consecutive overloaded samples. */
   overloadedKbps: number[];
@@ -27,45 +33,63 @@ export interface DownlinkState extends DownlinkLimit {
 
 export const INITIAL_DOWNLINK_STATE: DownlinkState = {
   budgetKbps: Infinity,
-  canPauseVideo: false,
+  canDropFrames: false,
+  lastChange: 'decrease',
   changedAtMs: -Infinity,
-  isProbing: false,
   stableSinceMs: -Infinity,
   holdMs: INITIAL_HOLD_MS,
   overloadedKbps: [],
 };
 
-/** Retransmissions of a higher layer overload the link for a few seconds, even if the current one fits. */
-function mustPauseVideo({ overloadedKbps }: DownlinkState, current: VideoAllocation): boolean {
-  const fitsLink = Math.max(...overloadedKbps) * USABLE_THROUGHPUT_RATIO >= current.requiredKbps;
-  return overloadedKbps.length >= (fitsLink ? MAX_OVERLOADED_SAMPLE_COUNT : MIN_OVERLOADED_SAMPLE_COUNT);
+function isIncrease(change: BudgetChange): boolean {
+  return change === 'restore' || change === 'probe';
 }
 
-function decreaseBudget(state: DownlinkState, sample: LinkSample, lower: VideoAllocation): DownlinkState {
+function fitsThroughput({ overloadedKbps }: DownlinkState, allocation: VideoAllocation): boolean {
+  return Math.max(...overloadedKbps) * USABLE_THROUGHPUT_RATIO >= allocation.requiredKbps;
+}
+
+function getRequiredOverloadCount(lower: VideoAllocation, change: BudgetChange): number {
+  if (change === 'decrease') {
+    return MIN_OVERLOADED_SAMPLE_COUNT;
+  }
+  return hasPausedVideo(lower) ? MAX_OVERLOADED_SAMPLE_COUNT : 1;
+}
+
+function decreaseBudget(
+  state: DownlinkState,
+  sample: LinkSample,
+  lower: VideoAllocation,
+  change: BudgetChange,
+): DownlinkState {
   const isRecentChange = sample.atMs - state.changedAtMs < PROBE_FAILURE_WINDOW_MS;
-  const hasProbeFailed = state.isProbing && isRecentChange;
+  const hasIncreaseFailed = isIncrease(state.lastChange) && isRecentChange;
   const throughputKbps = Math.max(sample.receivedKbps, ...state.overloadedKbps);
-  const usableKbps = hasProbeFailed ? Infinity : throughputKbps * USABLE_THROUGHPUT_RATIO;
+  const usableKbps = hasIncreaseFailed ? Infinity : throughputKbps * USABLE_THROUGHPUT_RATIO;
   const holdMs = isRecentChange ? state.holdMs : INITIAL_HOLD_MS;
   return {
     budgetKbps: Math.min(lower.requiredKbps, usableKbps),
-    canPauseVideo: hasPausedVideo(lower),
+    canDropFrames: hasDroppedFrames(lower),
+    lastChange: hasIncreaseFailed ? 'decrease' : change,
     changedAtMs: sample.atMs,
-    isProbing: false,
     stableSinceMs: sample.atMs,
-    holdMs: hasProbeFailed ? getNextHoldMs(holdMs) : holdMs,
+    holdMs: hasIncreaseFailed ? getNextHoldMs(holdMs) : holdMs,
     overloadedKbps: [],
   };
 }
 
 /** Janus sends no padding, so the only test of more capacity is to ask for more video. */
-function probeBudget(state: DownlinkState, atMs: number, higher: VideoAllocation | undefined): DownlinkState {
+function increaseBudget(
+  state: DownlinkState,
+  atMs: number,
+  higher: VideoAllocation | undefined,
+): DownlinkState {
   return {
     ...state,
     budgetKbps: higher?.requiredKbps ?? Infinity,
-    canPauseVideo: higher !== undefined && hasPausedVideo(higher),
+    canDropFrames: higher !== undefined && hasDroppedFrames(higher),
+    lastChange: state.lastChange === 'drain' ? 'restore' : 'probe',
     changedAtMs: atMs,
-    isProbing: true,
     stableSinceMs: atMs,
   };
 }
@@ -76,7 +100,7 @@ export function adaptDownlink(
   sample: LinkSample,
   allocations: VideoAllocation[],
 ): DownlinkState {
-  if (!previous.isProbing && sample.atMs - previous.changedAtMs < SETTLING_MS) {
+  if (!isIncrease(previous.lastChange) && sample.atMs - previous.changedAtMs < SETTLING_MS) {
     return previous;
   }
   const condition = classifyLink(sample.downlinkLossRatio, sample.queueDelayMs);
@@ -86,14 +110,17 @@ export function adaptDownlink(
   const lower = allocations.find(({ requiredKbps }) => requiredKbps < current.requiredKbps);
   const higher = allocations.filter(({ requiredKbps }) => requiredKbps > current.requiredKbps).pop();
 
-  // Pausing video does nothing against random loss, so only overload causes or prolongs a pause.
-  if (lower && (hasPausedVideo(lower) ? mustPauseVideo(state, current) : condition !== 'clear')) {
-    return decreaseBudget(state, sample, lower);
+  // Dropping frames does nothing against random loss, so only overload causes or prolongs it.
+  if (lower && condition !== 'clear') {
+    const change = fitsThroughput(state, current) ? 'drain' : 'decrease';
+    if (!hasDroppedFrames(lower) || overloadedKbps.length >= getRequiredOverloadCount(lower, change)) {
+      return decreaseBudget(state, sample, lower, change);
+    }
   }
-  if (hasPausedVideo(current) ? condition === 'overloaded' : condition !== 'clear') {
+  if (hasDroppedFrames(current) ? condition === 'overloaded' : condition !== 'clear') {
     return { ...state, stableSinceMs: sample.atMs };
   }
-  const waitMs = state.isProbing ? PROBE_INTERVAL_MS : state.holdMs;
-  const isProbeDue = state.budgetKbps < Infinity && sample.atMs - state.stableSinceMs >= waitMs;
-  return isProbeDue ? probeBudget(state, sample.atMs, higher) : state;
+  const waitMs = ['drain', 'probe'].includes(state.lastChange) ? PROBE_INTERVAL_MS : state.holdMs;
+  const isIncreaseDue = state.budgetKbps < Infinity && sample.atMs - state.stableSinceMs >= waitMs;
+  return isIncreaseDue ? increaseBudget(state, sample.atMs, higher) : state;
 }

@@ -1,8 +1,8 @@
-import type { MediaSource } from '@xinglin/protocol';
+import type { MediaSource, VideoDemand } from '@xinglin/protocol';
 
 /** 180p, 360p and 720p, in the order that the server declares to Janus. Four of the lowest fit 500 kbit/s. */
 const CAMERA_LAYERS = [
-  { rid: 'l', active: true, scaleResolutionDownBy: 4, maxBitrate: 80_000 },
+  { rid: 'l', active: true, scaleResolutionDownBy: 4, maxBitrate: 70_000 },
   { rid: 'm', active: true, scaleResolutionDownBy: 2, maxBitrate: 450_000 },
   { rid: 'h', active: true, scaleResolutionDownBy: 1, maxBitrate: 1_700_000 },
 ];
@@ -14,11 +14,14 @@ export const SEND_ENCODINGS: Record<MediaSource, RTCRtpEncodingParameters[]> = {
 };
 
 const PACKET_OVERHEAD_FACTOR = 1.1;
+// WebRTC gives this share of a layer's bitrate to its two lower temporal layers.
+const HALF_FRAME_RATE_FACTOR = 0.6;
 const MAX_LOW_LAYER_TILE_SIZE = 180;
 const MAX_MEDIUM_LAYER_TILE_SIZE = 420;
 
-export function getLayerKbps(spatialLayer: number): number {
-  return Math.round(((CAMERA_LAYERS[spatialLayer]?.maxBitrate ?? 0) * PACKET_OVERHEAD_FACTOR) / 1000);
+export function getCameraKbps({ spatialLayer, isFrameRateHalved }: VideoDemand): number {
+  const layerKbps = ((CAMERA_LAYERS[spatialLayer]?.maxBitrate ?? 0) * PACKET_OVERHEAD_FACTOR) / 1000;
+  return Math.round(isFrameRateHalved ? layerKbps * HALF_FRAME_RATE_FACTOR : layerKbps);
 }
 
 export function selectSpatialLayer(tileSize: number): number {

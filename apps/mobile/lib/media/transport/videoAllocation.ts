@@ -1,6 +1,6 @@
 import { MAX_VIDEO_SUBSCRIPTION_COUNT, type VideoDemand } from '@xinglin/protocol';
 import type { VisibleTile } from './MediaTransport';
-import { getLayerKbps, selectSpatialLayer } from './simulcast';
+import { getCameraKbps, selectSpatialLayer } from './simulcast';
 
 const AUDIO_KBPS = 50;
 // Kept free for the pages of a shared file, or for a shared screen.
@@ -9,13 +9,21 @@ const SHARE_KBPS = 200;
 // phone's binding has no setting.
 const WEAK_LINK_PLAYOUT_DELAY_MS = 400;
 
-// The highest layers of the first camera and of the others, from best to worst.
-const LAYER_LIMITS = [
+/** The highest spatial layers of the first camera and of the others. */
+interface LayerLimits {
+  first: number;
+  others: number;
+  isFrameRateHalved?: boolean;
+}
+
+const LOWEST_LIMITS: LayerLimits = { first: 0, others: 0, isFrameRateHalved: true };
+const LAYER_LIMITS: LayerLimits[] = [
   { first: 2, others: 2 },
   { first: 2, others: 1 },
   { first: 2, others: 0 },
   { first: 1, others: 0 },
   { first: 0, others: 0 },
+  LOWEST_LIMITS,
 ];
 
 export type SharedContent = 'none' | 'file' | 'screen';
@@ -31,12 +39,16 @@ export interface VideoAllocation {
 
 export interface DownlinkLimit {
   budgetKbps: number;
-  /** Without this, every camera keeps at least its lowest layer, whatever the budget. */
-  canPauseVideo: boolean;
+  /** Without this, every camera keeps all the frames of its lowest layer, whatever the budget. */
+  canDropFrames: boolean;
 }
 
 export function hasPausedVideo(video: Pick<VideoAllocation, 'pausedCameraIds' | 'isScreenPaused'>): boolean {
   return video.pausedCameraIds.length > 0 || video.isScreenPaused;
+}
+
+export function hasDroppedFrames(allocation: VideoAllocation): boolean {
+  return hasPausedVideo(allocation) || allocation.cameras.some(({ isFrameRateHalved }) => isFrameRateHalved);
 }
 
 /** One entry for each participant, at the layer of their largest tile: the speaker first, then by size. */
@@ -59,21 +71,22 @@ function rankCameras(tiles: VisibleTile[]): VideoDemand[] {
     }));
 }
 
-/** From best to worst: lower layers, then fewer cameras with the speaker's last, then no shared screen. */
+/** From best to worst: lower layers, half the frame rate, fewer cameras with the speaker's last, no shared screen. */
 export function listAllocations(tiles: VisibleTile[], sharedContent: SharedContent): VideoAllocation[] {
   const ranked = rankCameras(tiles);
   const reservedKbps = AUDIO_KBPS + (sharedContent === 'none' ? 0 : SHARE_KBPS);
 
-  function buildAllocation(cameraCount: number, limits = { first: 0, others: 0 }): VideoAllocation {
+  function buildAllocation(cameraCount: number, limits: LayerLimits = LOWEST_LIMITS): VideoAllocation {
     const cameras = ranked.slice(0, cameraCount).map((camera, index) => ({
       ...camera,
       spatialLayer: Math.min(camera.spatialLayer, index === 0 ? limits.first : limits.others),
+      isFrameRateHalved: limits.isFrameRateHalved,
     }));
     return {
       cameras,
       pausedCameraIds: ranked.slice(cameraCount).map(({ participantId }) => participantId),
       isScreenPaused: false,
-      requiredKbps: cameras.reduce((sum, { spatialLayer }) => sum + getLayerKbps(spatialLayer), reservedKbps),
+      requiredKbps: cameras.reduce((sum, camera) => sum + getCameraKbps(camera), reservedKbps),
     };
   }
 
@@ -88,6 +101,6 @@ export function listAllocations(tiles: VisibleTile[], sharedContent: SharedConte
 /** The best allocation within the limit, or else the worst that the limit permits. */
 export function selectAllocation(allocations: VideoAllocation[], limit: DownlinkLimit): VideoAllocation {
   return allocations
-    .filter((allocation) => limit.canPauseVideo || !hasPausedVideo(allocation))
+    .filter((allocation) => limit.canDropFrames || !hasDroppedFrames(allocation))
     .reduce((selected, next) => (selected.requiredKbps <= limit.budgetKbps ? selected : next));
 }

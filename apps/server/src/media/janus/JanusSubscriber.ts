@@ -11,6 +11,8 @@ import { getRoomName, type PluginRequester } from './room';
 // Janus would stop using RTX, by which the app tells its own packet loss from a sender's.
 const DUMMY_MID = '0';
 const DUMMY_FEED_VIDEO_MID = '1';
+// VP8 simulcast has three temporal layers, and the highest holds every second frame.
+const TEMPORAL_LAYERS = { halfRate: 1, fullRate: 2 };
 const PLAYOUT_DELAY_UNIT_MS = 10;
 // WebRTC's default.
 const MAX_PLAYOUT_DELAY_MS = 10_000;
@@ -27,6 +29,7 @@ interface NegotiatedStream extends SubscribedStream {
 interface StreamSettings {
   send: boolean;
   substream: number | undefined;
+  temporal: number;
   min_delay: number;
   max_delay: number;
 }
@@ -35,6 +38,7 @@ function toStreamSettings(subscription: Subscription | undefined): StreamSetting
   return {
     send: subscription !== undefined,
     substream: subscription?.spatialLayer,
+    temporal: subscription?.isFrameRateHalved ? TEMPORAL_LAYERS.halfRate : TEMPORAL_LAYERS.fullRate,
     min_delay: Math.round((subscription?.minPlayoutDelayMs ?? 0) / PLAYOUT_DELAY_UNIT_MS),
     max_delay: MAX_PLAYOUT_DELAY_MS / PLAYOUT_DELAY_UNIT_MS,
   };
