@@ -1,7 +1,13 @@
-import { selectParticipant, selectScreenPresenterId, type MeetingState } from '@xinglin/protocol';
+import {
+  selectActiveShareItem,
+  selectParticipant,
+  selectScreenPresenterId,
+  type MeetingState,
+} from '@xinglin/protocol';
 import type { MeetingChannel } from '../../meeting/MeetingChannel';
 import type { Unsubscribe } from '../../ValueStore';
 import { adaptDownlink, INITIAL_DOWNLINK_STATE } from './downlinkPolicy';
+import { discountDownloadQueue } from './linkCondition';
 import type { LinkSample } from './LinkSampler';
 import type { VisibleTile } from './MediaTransport';
 import {
@@ -41,7 +47,9 @@ export class VideoDemandReporter {
   }
 
   addSample(sample: LinkSample): void {
-    this.downlink = adaptDownlink(this.downlink, sample, this.listAllocations());
+    const downloadsPages = selectActiveShareItem(this.channel.getState())?.kind === 'file';
+    const mediaSample = downloadsPages ? discountDownloadQueue(sample) : sample;
+    this.downlink = adaptDownlink(this.downlink, mediaSample, this.listAllocations());
     this.scheduleReport();
   }
 

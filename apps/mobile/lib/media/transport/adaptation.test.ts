@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { adaptDownlink, INITIAL_DOWNLINK_STATE } from './downlinkPolicy';
-import { isLinkWeak } from './linkCondition';
+import { classifyLink, discountDownloadQueue, isLinkWeak } from './linkCondition';
 import { selectRecoveryAction } from './recoveryPolicy';
 import { adaptUplink, INITIAL_UPLINK_STATE } from './uplinkPolicy';
 import { listAllocations, selectAllocation } from './videoAllocation';
@@ -15,8 +15,8 @@ const formatAllocation = ({ cameras, isScreenPaused }) =>
   isScreenPaused ? 'no screen' : cameras.map(formatCamera).join(' ');
 
 /** The allocation after each second on a link that `getLink` describes. */
-function simulateDownlink(durationSeconds, getLink) {
-  const allocations = listAllocations(buildTiles('abcs'), 'none');
+function simulateDownlink(durationSeconds, getLink, sharedContent = 'none') {
+  const allocations = listAllocations(buildTiles('abcs'), sharedContent);
   let state = INITIAL_DOWNLINK_STATE;
   return Array.from({ length: durationSeconds }, (_, second) => {
     const { capacityKbps = Infinity, randomLossRatio = 0, retransmittedKbps = 0 } = getLink(second);
@@ -62,6 +62,13 @@ describe('video allocation', () => {
       's0/2',
     );
   });
+
+  it('shows a screen although the budget was too low for it beside a file', () => {
+    const allocations = listAllocations(buildTiles('s'), 'screen');
+    const limit = { budgetKbps: 100, canDropFrames: true, canPauseScreen: false };
+
+    expect(selectAllocation(allocations, limit).isScreenPaused).toBe(false);
+  });
 });
 
 describe('downlink', () => {
@@ -83,6 +90,10 @@ describe('downlink', () => {
 
   it('pauses all video at 100 kbit/s', () => {
     expect(simulateDownlink(4, () => ({ capacityKbps: 100 })).at(-1)).toBe('');
+  });
+
+  it('pauses a shared screen at 100 kbit/s', () => {
+    expect(simulateDownlink(8, () => ({ capacityKbps: 100 }), 'screen').at(-1)).toBe('no screen');
   });
 
   it('halves the frame rate for only 4 s when retransmissions overload a link that is large enough', () => {
@@ -156,6 +167,15 @@ it.each([
   expect(isLinkWeak(lossRatios.map((uplinkLossRatio) => ({ ...CLEAR_SAMPLE, uplinkLossRatio })))).toBe(
     expected,
   );
+});
+
+it.each([
+  [0.05, 'clear'],
+  [0.15, 'overloaded'],
+])('beside a page download, classifies a full queue with a loss ratio of %d as %s', (lossRatio, expected) => {
+  const sample = discountDownloadQueue({ ...CLEAR_SAMPLE, downlinkLossRatio: lossRatio, queueDelayMs: 200 });
+
+  expect(classifyLink(sample.downlinkLossRatio, sample.queueDelayMs)).toBe(expected);
 });
 
 it.each([

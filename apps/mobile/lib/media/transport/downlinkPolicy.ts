@@ -34,6 +34,7 @@ export interface DownlinkState extends DownlinkLimit {
 export const INITIAL_DOWNLINK_STATE: DownlinkState = {
   budgetKbps: Infinity,
   canDropFrames: false,
+  canPauseScreen: false,
   lastChange: 'decrease',
   changedAtMs: -Infinity,
   stableSinceMs: -Infinity,
@@ -70,6 +71,7 @@ function decreaseBudget(
   return {
     budgetKbps: Math.min(lower.requiredKbps, usableKbps),
     canDropFrames: hasDroppedFrames(lower),
+    canPauseScreen: lower.isScreenPaused,
     lastChange: hasIncreaseFailed ? 'decrease' : change,
     changedAtMs: sample.atMs,
     stableSinceMs: sample.atMs,
@@ -88,6 +90,7 @@ function increaseBudget(
     ...state,
     budgetKbps: higher?.requiredKbps ?? Infinity,
     canDropFrames: higher !== undefined && hasDroppedFrames(higher),
+    canPauseScreen: false,
     lastChange: state.lastChange === 'drain' ? 'restore' : 'probe',
     changedAtMs: atMs,
     stableSinceMs: atMs,

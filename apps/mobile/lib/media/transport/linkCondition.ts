@@ -25,6 +25,11 @@ export function classifyLink(lossRatio: number, queueDelayMs: number): LinkCondi
   return lossRatio >= HIGH_LOSS_RATIO || queueDelayMs >= HIGH_QUEUE_DELAY_MS ? 'impaired' : 'clear';
 }
 
+/** A page's download fills the queue of any link, so the queue counts as overload only with high loss. */
+export function discountDownloadQueue(sample: LinkSample): LinkSample {
+  return sample.downlinkLossRatio < HIGH_LOSS_RATIO ? { ...sample, queueDelayMs: 0 } : sample;
+}
+
 /** One bad sample is not shown to the user. */
 export function isLinkWeak(recentSamples: LinkSample[]): boolean {
   const degradedSamples = recentSamples.filter(

@@ -41,6 +41,8 @@ export interface DownlinkLimit {
   budgetKbps: number;
   /** Without this, every camera keeps all the frames of its lowest layer, whatever the budget. */
   canDropFrames: boolean;
+  /** A budget that was measured beside a file's downloads says nothing about the room for a screen. */
+  canPauseScreen: boolean;
 }
 
 export function hasPausedVideo(video: Pick<VideoAllocation, 'pausedCameraIds' | 'isScreenPaused'>): boolean {
@@ -102,5 +104,6 @@ export function listAllocations(tiles: VisibleTile[], sharedContent: SharedConte
 export function selectAllocation(allocations: VideoAllocation[], limit: DownlinkLimit): VideoAllocation {
   return allocations
     .filter((allocation) => limit.canDropFrames || !hasDroppedFrames(allocation))
+    .filter((allocation) => limit.canPauseScreen || !allocation.isScreenPaused)
     .reduce((selected, next) => (selected.requiredKbps <= limit.budgetKbps ? selected : next));
 }
