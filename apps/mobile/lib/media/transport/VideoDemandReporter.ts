@@ -7,7 +7,6 @@ import {
 import type { MeetingChannel } from '../../meeting/MeetingChannel';
 import type { Unsubscribe } from '../../ValueStore';
 import { adaptDownlink, INITIAL_DOWNLINK_STATE } from './downlinkPolicy';
-import { discountDownloadQueue } from './linkCondition';
 import type { LinkSample } from './LinkSampler';
 import type { VisibleTile } from './MediaTransport';
 import {
@@ -48,8 +47,7 @@ export class VideoDemandReporter {
 
   addSample(sample: LinkSample): void {
     const downloadsPages = selectActiveShareItem(this.channel.getState())?.kind === 'file';
-    const mediaSample = downloadsPages ? discountDownloadQueue(sample) : sample;
-    this.downlink = adaptDownlink(this.downlink, mediaSample, this.listAllocations());
+    this.downlink = adaptDownlink(this.downlink, sample, this.listAllocations(), downloadsPages);
     this.scheduleReport();
   }
 

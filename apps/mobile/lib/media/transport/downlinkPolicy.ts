@@ -6,7 +6,13 @@ import {
   type DownlinkLimit,
   type VideoAllocation,
 } from './videoAllocation';
-import { classifyLink, getNextHoldMs, INITIAL_HOLD_MS, PROBE_FAILURE_WINDOW_MS } from './linkCondition';
+import {
+  classifyLink,
+  getNextHoldMs,
+  HIGH_LOSS_RATIO,
+  INITIAL_HOLD_MS,
+  PROBE_FAILURE_WINDOW_MS,
+} from './linkCondition';
 
 // Samples taken this soon after a decrease still hold the loss that caused it.
 const SETTLING_MS = 1500;
@@ -102,12 +108,16 @@ export function adaptDownlink(
   previous: DownlinkState,
   sample: LinkSample,
   allocations: VideoAllocation[],
+  downloadsPages: boolean,
 ): DownlinkState {
   if (!isIncrease(previous.lastChange) && sample.atMs - previous.changedAtMs < SETTLING_MS) {
     return previous;
   }
   const condition = classifyLink(sample.downlinkLossRatio, sample.queueDelayMs);
-  const overloadedKbps = condition === 'overloaded' ? [...previous.overloadedKbps, sample.receivedKbps] : [];
+  // A page's download fills the queue of any link. Unless the loss is high, that only postpones an increase.
+  const isDownloadQueue = downloadsPages && sample.downlinkLossRatio < HIGH_LOSS_RATIO;
+  const isOverloaded = condition === 'overloaded' && !isDownloadQueue;
+  const overloadedKbps = isOverloaded ? [...previous.overloadedKbps, sample.receivedKbps] : [];
   const state = { ...previous, overloadedKbps };
   const current = selectAllocation(allocations, state);
   const lower = allocations.find(({ requiredKbps }) => requiredKbps < current.requiredKbps);

@@ -1,7 +1,7 @@
 import type { LinkSample } from './LinkSampler';
 
 const QUEUE_OVERFLOW_LOSS_RATIO = 0.03;
-const HIGH_LOSS_RATIO = 0.1;
+export const HIGH_LOSS_RATIO = 0.1;
 const SEVERE_LOSS_RATIO = 0.45;
 const FULL_QUEUE_DELAY_MS = 120;
 const HIGH_QUEUE_DELAY_MS = 400;
@@ -23,11 +23,6 @@ export function classifyLink(lossRatio: number, queueDelayMs: number): LinkCondi
     return 'overloaded';
   }
   return lossRatio >= HIGH_LOSS_RATIO || queueDelayMs >= HIGH_QUEUE_DELAY_MS ? 'impaired' : 'clear';
-}
-
-/** A page's download fills the queue of any link, so the queue counts as overload only with high loss. */
-export function discountDownloadQueue(sample: LinkSample): LinkSample {
-  return sample.downlinkLossRatio < HIGH_LOSS_RATIO ? { ...sample, queueDelayMs: 0 } : sample;
 }
 
 /** One bad sample is not shown to the user. */
