@@ -40,7 +40,10 @@ function replaceDisplayCapture() {
         context.fillText(`Day ${day}: BP ${160 - day}/95, pulse ${90 - day}`, 40, 80 + day * 90);
       }
     }, 100);
-    return canvas.captureStream();
+    const stream = canvas.captureStream();
+    // Without the hint WebRTC scales a canvas down as it does a camera, but never a captured screen.
+    stream.getVideoTracks().forEach((track) => (track.contentHint = 'detail'));
+    return stream;
   };
 }
 

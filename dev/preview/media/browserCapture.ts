@@ -7,16 +7,9 @@ const HEAD_AND_SHOULDERS = `
     <ellipse cx="160" cy="190" rx="105" ry="62"/>
   </svg>`;
 
-/** The phone's binding marks its capture as a screencast, which WebRTC never scales down. The hint does the same. */
-async function captureDisplay(): Promise<MediaStream> {
-  const stream = await navigator.mediaDevices.getDisplayMedia();
-  stream.getVideoTracks().forEach((track) => (track.contentHint = 'detail'));
-  return stream;
-}
-
 export const browserCapture: CaptureAdapter = {
   getUserMedia: (constraints) => navigator.mediaDevices.getUserMedia(constraints),
-  captureScreen: () => captureDisplay().catch(() => null),
+  captureScreen: () => navigator.mediaDevices.getDisplayMedia().catch(() => null),
   stopCapture: (stream) => stream.getTracks().forEach((track) => track.stop()),
   background: createCanvasBackground(HEAD_AND_SHOULDERS),
 };
