@@ -9,7 +9,11 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: () => ({
       resize: mockResize,
-      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }) }),
+      renderAsync: async () => ({
+        saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }),
+        release() {},
+      }),
+      release() {},
     }),
   },
 }));

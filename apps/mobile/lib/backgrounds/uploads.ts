@@ -1,8 +1,8 @@
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@xinglin/protocol';
 import { randomUUID } from 'expo-crypto';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { backgroundChosen, backgroundRemoved, backgroundUploaded } from '@/store/preferencesSlice';
+import { convertToJpeg } from '../convertToJpeg';
 import { t } from '../i18n';
 import type { AppServices } from '../services';
 import { showToast } from '../toasts';
@@ -11,15 +11,11 @@ import { buildUploadUri, getUploadFileName } from './images';
 const MAX_UPLOAD_COUNT = 12;
 /** The camera's longer side, so that the image covers a frame in either orientation. */
 const MAX_SHORTER_SIDE = 1280;
+const JPEG_QUALITY = 0.8;
 
-/** Also converts HEIC, applies the photo's rotation and drops its metadata. */
-async function convertToSmallJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.min(width, height) > MAX_SHORTER_SIDE) {
-    context.resize(width < height ? { width: MAX_SHORTER_SIDE } : { height: MAX_SHORTER_SIDE });
-  }
-  const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+function convertToSmallJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
+  const maxSize = width < height ? { width: MAX_SHORTER_SIDE } : { height: MAX_SHORTER_SIDE };
+  return convertToJpeg(uri, JPEG_QUALITY, Math.min(width, height) > MAX_SHORTER_SIDE ? maxSize : undefined);
 }
 
 /** Lets the user pick a photo, keeps a copy of it and makes it the background. A refusal shows as a toast. */

@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import type { ActiveMeeting } from '../meeting/ActiveMeeting';
+import { onAppActive } from '../onAppActive';
 import type { Unsubscribe } from '../ValueStore';
 
 function getNetworkId({ type, details }: NetInfoState): string {
@@ -36,10 +36,6 @@ export function watchNetwork({ socket, media }: ActiveMeeting): Unsubscribe[] {
     }
   }
 
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      socket.retryImmediately();
-    }
-  });
+  const appStateSubscription = onAppActive(() => socket.retryImmediately());
   return [NetInfo.addEventListener(handleNetworkState), () => appStateSubscription.remove()];
 }

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { convertToJpeg } from '@/lib/convertToJpeg';
 import type { FileSource, PickedFile } from '@/lib/files/adapters';
 import { reserveCacheFile } from './transfers';
 
@@ -44,25 +44,15 @@ const PICKERS: Record<FileSource, () => Promise<Asset[] | null | undefined>> = {
   camera: async () => (await launchCameraAsync({ mediaTypes: 'images', quality: JPEG_QUALITY })).assets,
 };
 
-/** The result is upright. */
-async function convertToJpeg(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  const image = await context.renderAsync();
-  try {
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
-  } finally {
-    image.release();
-    context.release();
-  }
-}
-
 export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
   const files: PickedFile[] = [];
   // One at a time, since a decoded photo takes about 50 MB.
   for (const asset of (await PICKERS[source]()) ?? []) {
     const needsConversion = CONVERTED_FORMATS.test(asset.mimeType ?? '') || CONVERTED_FORMATS.test(asset.uri);
     // The server refuses a photo that could not be converted, without affecting those picked with it.
-    const uri = needsConversion ? await convertToJpeg(asset.uri).catch(() => asset.uri) : asset.uri;
+    const uri = needsConversion
+      ? await convertToJpeg(asset.uri, JPEG_QUALITY).catch(() => asset.uri)
+      : asset.uri;
     files.push({ uri, name: asset.name ?? null, sizeBytes: new File(uri).size });
   }
   return files;

@@ -6,8 +6,8 @@ import {
   type AudioRoutes,
   type SystemCallAdapter,
 } from '@/lib/devices/adapters';
+import { onAppActive } from '@/lib/onAppActive';
 import { systemCallModule } from '@/modules/system-call';
-import { onAppActive } from './onAppActive';
 
 const TASK_NAME = 'OngoingCall';
 

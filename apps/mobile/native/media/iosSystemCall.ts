@@ -1,8 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { SystemCallAdapter } from '@/lib/devices/adapters';
+import { onAppActive } from '@/lib/onAppActive';
 import { systemCallModule } from '@/modules/system-call';
 import { readAudioRoutes, resetAudioSession, selectAudioRoute } from './iosAudioSession';
-import { onAppActive } from './onAppActive';
 
 const KEEP_AWAKE_TAG = 'call';
 

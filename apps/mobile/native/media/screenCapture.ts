@@ -1,5 +1,5 @@
 import { systemCallModule } from '@/modules/system-call';
-import { onAppActive } from './onAppActive';
+import { onAppActive } from '@/lib/onAppActive';
 import { stopCapture } from './webRtc';
 
 const PICKER_TIMEOUT_MS = 60_000;
