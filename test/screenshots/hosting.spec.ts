@@ -75,6 +75,25 @@ test('My Meetings while loading, failing and offline', async ({ openApp, server,
   await captureScreen(app, 'meetings-offline');
 });
 
+test('past meetings', async ({ openApp, server, language }) => {
+  const { account, host } = await startSampleMeeting(server, language);
+  await host.sendCommand('meeting.end', {});
+  const app = await openApp({ account });
+  await app.getTab('meetings.tab').click();
+  await app.getTab('meetings.past').click();
+  await expect(app.page.getByText(SAMPLE_DATA[language].titles[0])).toBeVisible();
+  await captureScreen(app, 'meetings-past');
+});
+
+test('a rendering error', async ({ openApp, server, language }) => {
+  const app = await openApp({ account: await createAccount(server, SAMPLE_DATA[language].host) });
+  await app.page.route('**/meetings?period=past', (route) => route.fulfill({ json: { items: [null] } }));
+  await app.getTab('meetings.tab').click();
+  await app.getTab('meetings.past').click();
+  await expect(app.getText('common.crashTitle')).toBeVisible();
+  await captureScreen(app, 'rendering-error');
+});
+
 test("a host's confirmations", async ({ openApp, server, language }) => {
   const { account } = await scheduleSampleMeeting(server, language, { startAt: getTimeInHours(72) });
   const app = await openApp({ account });

@@ -39,6 +39,10 @@ test('permission denied, then the meeting ends', async ({ openApp, server, langu
   await captureScreen(app, 'prejoin-permission-denied');
   await app.getButton('join.enter').click();
   await captureScreen(app, 'call-permission-denied');
+  await app.tapToolbarButton('share.title');
+  await app.getButton('files.camera').click();
+  await expect(app.getText('files.cameraDeniedTitle')).toBeVisible();
+  await captureScreen(app, 'share-camera-denied');
   await host.sendCommand('meeting.end', {});
   await captureScreen(app, 'home-meeting-ended');
 });
