@@ -52,6 +52,7 @@ export function startPageController(meeting: ActiveMeeting, { store, adapters }:
     if (nextPath && !downloadsByPath.has(nextPath)) {
       void downloadImage(nextPath);
     }
+    meeting.isDownloadingPage = nextPath !== undefined;
   }
 
   return [

@@ -25,6 +25,8 @@ export class ActiveMeeting implements MeetingChannel {
   readonly api: AxiosInstance;
   readonly socket: MeetingSocket;
   readonly media: MediaSession;
+  /** Set by the page controller. */
+  isDownloadingPage = false;
   private readonly initialState: MeetingState;
   private readonly emitter = new EventEmitter<string>();
   private isClosed = false;

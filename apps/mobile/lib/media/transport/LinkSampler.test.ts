@@ -34,6 +34,12 @@ it("does not take one sender's loss for the viewer's", () => {
   expect(getLastSample([buildTransport(0)], [buildTransport(1000), ...videos]).downlinkLossRatio).toBe(0);
 });
 
+it('adds up streams that each have too few packets to show a loss ratio', () => {
+  const videos = ['a', 'b'].map((id) => buildVideo(id, { packetsReceived: 4, packetsLost: 1 }));
+
+  expect(getLastSample([buildTransport(0)], [buildTransport(1000), ...videos]).downlinkLossRatio).toBe(0.2);
+});
+
 it('measures queue delay from the lowest round-trip time', () => {
   const buildReport = (count, currentRoundTripTime) => [
     buildTransport(count * 1000),

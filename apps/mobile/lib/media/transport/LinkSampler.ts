@@ -56,22 +56,37 @@ function getLowerMedian(values: number[]): number | undefined {
   return [...values].sort((first, second) => first - second)[Math.floor((values.length - 1) / 2)];
 }
 
+function getMedianLossRatio(
+  packetCounts: { lostCount: number; expectedCount: number }[],
+): number | undefined {
+  return getLowerMedian(
+    packetCounts
+      .filter(({ expectedCount }) => expectedCount >= MIN_PACKET_COUNT)
+      .map(({ lostCount, expectedCount }) => lostCount / expectedCount),
+  );
+}
+
 /** The median over the streams, because loss on one sender's uplink shows in that sender's streams too. */
 function getDownlinkLossRatio(
   entries: StatsEntry[],
   previous: StatsEntry[],
   kind: string,
 ): number | undefined {
-  const ratios = entries
+  const streamCounts = entries
     .filter((entry) => entry.type === 'inbound-rtp' && entry.kind === kind)
-    .flatMap((entry) => {
+    .map((entry) => {
       const repairedCount = getIncrease(entry, previous, 'retransmittedPacketsReceived');
       // Whether `packetsLost` includes repaired packets depends on the version of WebRTC.
       const lostCount = Math.max(getIncrease(entry, previous, 'packetsLost'), repairedCount);
       const expectedCount = lostCount + getIncrease(entry, previous, 'packetsReceived') - repairedCount;
-      return expectedCount >= MIN_PACKET_COUNT ? [lostCount / expectedCount] : [];
+      return { lostCount, expectedCount };
     });
-  return getLowerMedian(ratios);
+  // At a low frame rate, only the streams together have enough packets.
+  const totalCounts = {
+    lostCount: streamCounts.reduce((sum, { lostCount }) => sum + lostCount, 0),
+    expectedCount: streamCounts.reduce((sum, { expectedCount }) => sum + expectedCount, 0),
+  };
+  return getMedianLossRatio(streamCounts) ?? getMedianLossRatio([totalCounts]);
 }
 
 /** A stream that has stopped keeps its last receiver report, so only those that sent packets count. */

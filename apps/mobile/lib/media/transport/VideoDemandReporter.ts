@@ -1,9 +1,4 @@
-import {
-  selectActiveShareItem,
-  selectParticipant,
-  selectScreenPresenterId,
-  type MeetingState,
-} from '@xinglin/protocol';
+import { selectParticipant, selectScreenPresenterId, type MeetingState } from '@xinglin/protocol';
 import type { MeetingChannel } from '../../meeting/MeetingChannel';
 import type { Unsubscribe } from '../../ValueStore';
 import { adaptDownlink, INITIAL_DOWNLINK_STATE } from './downlinkPolicy';
@@ -46,8 +41,8 @@ export class VideoDemandReporter {
   }
 
   addSample(sample: LinkSample): void {
-    const downloadsPages = selectActiveShareItem(this.channel.getState())?.kind === 'file';
-    this.downlink = adaptDownlink(this.downlink, sample, this.listAllocations(), downloadsPages);
+    const { isDownloadingPage } = this.channel;
+    this.downlink = adaptDownlink(this.downlink, sample, this.listAllocations(), isDownloadingPage);
     this.scheduleReport();
   }
 

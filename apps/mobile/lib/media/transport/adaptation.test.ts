@@ -3,7 +3,7 @@ import { adaptDownlink, INITIAL_DOWNLINK_STATE } from './downlinkPolicy';
 import { isLinkWeak } from './linkCondition';
 import { selectRecoveryAction } from './recoveryPolicy';
 import { adaptUplink, INITIAL_UPLINK_STATE } from './uplinkPolicy';
-import { listAllocations, selectAllocation } from './videoAllocation';
+import { listAllocations, selectAllocation, SHARE_KBPS } from './videoAllocation';
 
 const CLEAR_SAMPLE = { downlinkLossRatio: 0, uplinkLossRatio: 0, queueDelayMs: 0, sendEstimateKbps: 2000 };
 
@@ -17,15 +17,17 @@ const formatAllocation = ({ cameras, isScreenPaused }) =>
 /** The allocation after each second on a link that `getLink` describes. */
 function simulateDownlink(durationSeconds, getLink, sharedContent = 'none') {
   const allocations = listAllocations(buildTiles('abcs'), sharedContent);
+  const isDownloadingPage = sharedContent === 'file';
   let state = INITIAL_DOWNLINK_STATE;
   return Array.from({ length: durationSeconds }, (_, second) => {
     const { capacityKbps = Infinity, randomLossRatio = 0, otherKbps = 0 } = getLink(second);
     const sentKbps = selectAllocation(allocations, state).requiredKbps + otherKbps;
-    const receivedKbps = Math.min(sentKbps, capacityKbps) * (1 - randomLossRatio);
-    const downlinkLossRatio = 1 - receivedKbps / sentKbps;
+    const deliveredRatio = Math.min(1, capacityKbps / sentKbps) * (1 - randomLossRatio);
+    const receivedKbps = (sentKbps - (isDownloadingPage ? SHARE_KBPS : 0)) * deliveredRatio;
+    const downlinkLossRatio = 1 - deliveredRatio;
     const queueDelayMs = sentKbps > capacityKbps ? 200 : 0;
     const sample = { ...CLEAR_SAMPLE, atMs: second * 1000, receivedKbps, downlinkLossRatio, queueDelayMs };
-    state = adaptDownlink(state, sample, allocations, sharedContent === 'file');
+    state = adaptDownlink(state, sample, allocations, isDownloadingPage);
     return formatAllocation(selectAllocation(allocations, state));
   });
 }
@@ -97,9 +99,13 @@ describe('downlink', () => {
   });
 
   it('keeps every tile while a page download fills the queue', () => {
-    const history = simulateDownlink(20, () => ({ capacityKbps: 700, otherKbps: 180 }), 'file');
+    const history = simulateDownlink(20, () => ({ capacityKbps: 530 }), 'file');
 
     expect(new Set(history)).toEqual(new Set(['s0 a0 b0 c0']));
+  });
+
+  it('halves the frame rate but pauses nothing for a page download at 490 kbit/s', () => {
+    expect(simulateDownlink(8, () => ({ capacityKbps: 490 }), 'file').at(-1)).toBe('s0/2 a0/2 b0/2 c0/2');
   });
 
   it('pauses all video for a shared file at 150 kbit/s', () => {

@@ -3,6 +3,7 @@ import {
   hasDroppedFrames,
   hasPausedVideo,
   selectAllocation,
+  SHARE_KBPS,
   type DownlinkLimit,
   type VideoAllocation,
 } from './videoAllocation';
@@ -108,16 +109,18 @@ export function adaptDownlink(
   previous: DownlinkState,
   sample: LinkSample,
   allocations: VideoAllocation[],
-  downloadsPages: boolean,
+  isDownloadingPage: boolean,
 ): DownlinkState {
   if (!isIncrease(previous.lastChange) && sample.atMs - previous.changedAtMs < SETTLING_MS) {
     return previous;
   }
   const condition = classifyLink(sample.downlinkLossRatio, sample.queueDelayMs);
-  // A page's download fills the queue of any link. Unless the loss is high, that only postpones an increase.
-  const isDownloadQueue = downloadsPages && sample.downlinkLossRatio < HIGH_LOSS_RATIO;
+  // A page's download fills the queue of any link. Unless the loss is high, no frames are dropped for it.
+  const isDownloadQueue = isDownloadingPage && sample.downlinkLossRatio < HIGH_LOSS_RATIO;
   const isOverloaded = condition === 'overloaded' && !isDownloadQueue;
-  const overloadedKbps = isOverloaded ? [...previous.overloadedKbps, sample.receivedKbps] : [];
+  // WebRTC does not count the download, which is assumed to use what is reserved for it.
+  const throughputKbps = sample.receivedKbps + (isDownloadingPage ? SHARE_KBPS : 0);
+  const overloadedKbps = isOverloaded ? [...previous.overloadedKbps, throughputKbps] : [];
   const state = { ...previous, overloadedKbps };
   const current = selectAllocation(allocations, state);
   const lower = allocations.find(({ requiredKbps }) => requiredKbps < current.requiredKbps);

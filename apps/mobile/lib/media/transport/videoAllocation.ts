@@ -4,7 +4,7 @@ import { getCameraKbps, selectSpatialLayer } from './simulcast';
 
 const AUDIO_KBPS = 50;
 // Kept free for the pages of a shared file, or for a shared screen.
-const SHARE_KBPS = 200;
+export const SHARE_KBPS = 200;
 // Gives retransmissions time to arrive. Lip sync extends the delay to the sender's audio, for which the
 // phone's binding has no setting.
 const WEAK_LINK_PLAYOUT_DELAY_MS = 400;
