@@ -22,6 +22,8 @@ import { PendingOperations } from './PendingOperations';
 import { SIGNAL_CHANNEL, type RoomSignal } from './signals';
 
 const MAX_MESSAGE_BYTES = 256 * 1024;
+// The app opens a socket before it has a token, and the request for the token can take 15 s.
+const AUTHENTICATION_TIMEOUT_MS = 30_000;
 const PING_INTERVAL_MS = 5000;
 const PING_TIMEOUT_MS = 20_000;
 const SHUTDOWN_TIMEOUT_MS = 3000;
@@ -58,6 +60,7 @@ export async function startSocketServer(
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    connectTimeout: AUTHENTICATION_TIMEOUT_MS,
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,
   });
