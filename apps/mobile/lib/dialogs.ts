@@ -19,7 +19,7 @@ export interface DialogRequest {
   title: string;
   message: string;
   actions: DialogAction[];
-  /** Replaces Cancel in a dialog that reports something instead of asking. */
+  /** Replaces Cancel where that would be unclear. */
   dismissLabel?: string;
 }
 

@@ -41,6 +41,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
     showDialog({
       title: t('editor.discardTitle'),
       message: t('editor.discardMessage'),
+      dismissLabel: t('editor.keepEditing'),
       actions: [
         { label: t('editor.discard'), variant: 'danger', onPress: () => navigation.dispatch(data.action) },
       ],

@@ -38,17 +38,28 @@ export function Composer({ onChangeRecipient }: { onChangeRecipient: () => void 
   const text = normalizeMultilineText(draft);
   const length = countCodePoints(text);
   const error = getDraftError(length, isRecipientAbsent ? recipient : null);
+  // A phone held sideways needs the recipient's row for messages.
+  const isSingleRow = isShort && recipient === null && length < MIN_COUNTER_LENGTH;
   return (
     <Column gap="tiny" style={styles.composer}>
-      <Row gap="small" justify="space-between">
-        <RecipientButton recipient={recipient} onPress={onChangeRecipient} />
-        {length >= MIN_COUNTER_LENGTH && (
-          <AppText variant="caption" isTabular style={styles.counter}>
-            {`${length} / ${MAX_CHAT_TEXT_LENGTH}`}
-          </AppText>
-        )}
-      </Row>
+      {!isSingleRow && (
+        <Row gap="small" justify="space-between">
+          <RecipientButton recipient={recipient} onPress={onChangeRecipient} />
+          {length >= MIN_COUNTER_LENGTH && (
+            <AppText variant="caption" isTabular style={styles.counter}>
+              {`${length} / ${MAX_CHAT_TEXT_LENGTH}`}
+            </AppText>
+          )}
+        </Row>
+      )}
       <Row gap="small" align="flex-end">
+        {isSingleRow && (
+          <IconButton
+            icon="users"
+            label={t('chat.sendTo', { name: t('chat.everyone') })}
+            onPress={onChangeRecipient}
+          />
+        )}
         <TextInput
           multiline
           disableFullscreenUI

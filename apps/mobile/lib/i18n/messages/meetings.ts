@@ -61,7 +61,8 @@ export const editorMessages = defineMessages({
   saved: { en: 'Saved. Meeting number %{number}', zh: '已保存，会议号 %{number}' },
   discardTitle: { en: 'Discard changes?', zh: '放弃修改？' },
   discardMessage: { en: 'What you entered has not been saved.', zh: '您填写的内容尚未保存。' },
-  discard: { en: 'Discard', zh: '放弃' },
+  discard: { en: 'Discard', zh: '放弃修改' },
+  keepEditing: { en: 'Keep editing', zh: '继续编辑' },
   admitWaitingTitle: { en: 'Turn off the waiting room?', zh: '关闭等候室？' },
   admitWaitingMessage: {
     en: 'Everyone who is waiting will enter the meeting.',

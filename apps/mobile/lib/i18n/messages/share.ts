@@ -17,7 +17,7 @@ export const shareMessages = defineMessages({
   remove: { en: 'Remove', zh: '移除' },
   removeItem: { en: 'Remove %{title}', zh: '移除%{title}' },
   removeTitle: { en: 'Remove %{title}?', zh: '移除“%{title}”？' },
-  removeMessage: { en: 'Everyone’s marks on it will be erased.', zh: '所有人在其上的批注将被清除。' },
+  removeMessage: { en: 'Everyone’s marks on it will be erased.', zh: '该文件上的所有批注都将被清除。' },
   stopShort: { en: 'Stop', zh: '停止' },
   stop: { en: 'Stop sharing', zh: '停止共享' },
   stopTitle: { en: 'Stop sharing?', zh: '停止共享？' },
