@@ -1,4 +1,11 @@
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
+
+// These call `vi.mock`, which needs fresh modules. The other server tests share them, to load the server only once.
+const ISOLATED_TESTS = [
+  'apps/server/src/files/renderer/RendererPool.test.ts',
+  'apps/server/src/files/uploads.test.ts',
+  'apps/server/src/recordings/storage.test.ts',
+];
 
 export default defineConfig({
   test: {
@@ -13,8 +20,11 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{packages,apps/server,test/integration,benchmarks}/**/*.test.ts'],
+          exclude: [...configDefaults.exclude, ...ISOLATED_TESTS],
+          isolate: false,
         },
       },
+      { extends: true, test: { name: 'server-isolated', include: ISOLATED_TESTS } },
       {
         extends: true,
         test: { name: 'native', include: ['test/native/**/*.test.ts'], hookTimeout: 900_000 },

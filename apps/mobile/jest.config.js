@@ -17,12 +17,15 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
+// Screens, and the directories whose code differs on iOS, run under both presets. The rest runs under Android's.
+const TEST_DIRECTORIES = { android: '**', ios: '{app,native,components/devices}/**' };
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
-    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testMatch: [`<rootDir>/${TEST_DIRECTORIES[platform]}/*.test.{ts,tsx}`],
     // NAME.ios.test.ts and NAME.android.test.ts run under their own platform only.
     testPathIgnorePatterns: ['/node_modules/', `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -42,4 +45,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+};

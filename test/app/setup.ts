@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
+// React captures a stack for each element in development, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { PREVIEW_DIRECTORY, runExpo } from '../../dev/expo';
 
@@ -11,6 +12,8 @@ export default async function buildPreview() {
       'export',
       '--platform',
       'web',
+      '--no-minify',
+      `--max-workers=${availableParallelism()}`,
       '--output-dir',
       PREVIEW_BUILD_DIRECTORY,
     ]);

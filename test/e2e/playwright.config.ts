@@ -1,3 +1,4 @@
 import { createBrowserConfig } from '../browser/config';
 
-export default createBrowserConfig('e2e');
+// Check 8 leaves one worker idle for its 60 s countdown.
+export default createBrowserConfig('e2e', { workers: 3 });
