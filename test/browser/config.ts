@@ -3,7 +3,10 @@ import { defineConfig } from '@playwright/test';
 import { OUTPUT_DIRECTORY } from './buildPreview';
 import { getLaunchOptions } from './chromium';
 
-export function createBrowserConfig(suiteName, { usesJanus = false, workers = 2 } = {}) {
+export function createBrowserConfig(
+  suiteName,
+  { usesJanus = false, workers = 2, launchOptions = getLaunchOptions() } = {},
+) {
   return defineConfig<object, { usesJanus: boolean }>({
     globalSetup: fileURLToPath(new URL('buildPreview.ts', import.meta.url)),
     outputDir: `${OUTPUT_DIRECTORY}/test-results/${suiteName}`,
@@ -16,7 +19,7 @@ export function createBrowserConfig(suiteName, { usesJanus = false, workers = 2 
       usesJanus,
       actionTimeout: 30_000,
       screenshot: 'only-on-failure',
-      launchOptions: getLaunchOptions(),
+      launchOptions,
     },
   });
 }
