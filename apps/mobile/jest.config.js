@@ -17,15 +17,12 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
-// Screens, and the directories whose code differs on iOS, run under both presets. The rest runs under Android's.
-const TEST_DIRECTORIES = { android: '**', ios: '{app,native,components/devices}/**' };
-
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
-    testMatch: [`<rootDir>/${TEST_DIRECTORIES[platform]}/*.test.{ts,tsx}`],
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     // NAME.ios.test.ts and NAME.android.test.ts run under their own platform only.
     testPathIgnorePatterns: ['/node_modules/', `\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
     resolver: 'react-native-worklets/jest/resolver.js',
