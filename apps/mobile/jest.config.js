@@ -1,17 +1,17 @@
-// These packages ship ES modules or TypeScript.
-const TRANSFORMED_PACKAGES = [
-  '@?react-native',
-  '(@|jest-)?expo',
+// These packages ship Flow, worklets or platform checks, and need the app's Babel preset.
+const BABEL_PACKAGES = ['@?react-native', '(@|jest-)?expo', '@gorhom', '@livekit'];
+// Under Jest these need only their imports, JSX and types compiled, which Sucrase does many times faster.
+const SUCRASE_PACKAGES = [
   '@gluestack',
-  '@gorhom',
   '@legendapp',
-  '@livekit',
+  '@react-native-aria',
   '@react-navigation',
   '@reduxjs',
   'i18n-js',
   'immer',
   'make-plural',
   'p-limit',
+  'react-native-(reanimated|screens|svg)/',
   'react-redux',
   'standard-navigation',
   'yocto-queue',
@@ -28,8 +28,17 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/../../test/app/setup.ts'],
+    // Each read of a global crosses the boundary of Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object', 'String'],
+    transform: {
+      [`/node_modules/(${SUCRASE_PACKAGES.join('|')}).*\\.[jt]sx?$`]: [
+        '@sucrase/jest-plugin',
+        { jsxRuntime: 'automatic', production: true },
+      ],
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...SUCRASE_PACKAGES].join('|')})`,
+      '/react-native/Libraries/Renderer/implementations/',
       '/react-native-worklets/plugin/',
       '/@react-native/babel-preset/',
     ],

@@ -5,7 +5,10 @@ import { Dimensions } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { App } from '@/app/App';
 import type { Adapters } from '@/lib/adapters';
+import { enableAllDevices } from '@/lib/devices/permissions';
 import { dismissOverlay } from '@/lib/dialogs';
+import { startParticipation } from '@/lib/meeting/openMeeting';
+import { navigationRef } from '@/lib/navigation';
 import * as servicesModule from '@/lib/services';
 import { buildMeetingState, buildParticipant } from '../support/builders';
 import { createTestAdapters } from './createTestAdapters';
@@ -25,6 +28,10 @@ export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+function getServices() {
+  return servicesModule.createServices.mock.results.at(-1).value;
+}
+
 class TestApp {
   server: FakeSocketServer;
   adapters: Adapters;
@@ -37,7 +44,7 @@ class TestApp {
   /** Stops the app as the system would: its socket closes, and it does not leave its meeting. */
   async kill() {
     screen.unmount();
-    const { activeMeeting } = await servicesModule.createServices.mock.results.at(-1).value;
+    const { activeMeeting } = await getServices();
     activeMeeting.getValue()?.socket.disconnect();
   }
 
@@ -63,27 +70,43 @@ class TestApp {
     await pressButton('Join');
   }
 
-  async openPrejoin({ meeting, selfId } = buildMeetingState()) {
-    this.server.state = buildMeetingState({
-      meeting,
-      participants: [buildParticipant({ id: selfId, state: 'prejoin' })],
-    });
-    this.server.setResponse('POST /meetings/resolve', {
-      participantId: selfId,
-      participantToken: 'token',
-      meeting,
-    });
+  async openPrejoin(state = buildMeetingState()) {
+    this.prepareGrant(state);
     await this.launch();
     await this.submitJoinForm();
     await screen.findByRole('button', { name: 'Join meeting' });
   }
 
-  /** Launches the app and joins. `state` is the snapshot that follows the tap on Join meeting. */
-  async joinMeeting(state = buildMeetingState()) {
+  /** Launches the app and taps through Join and Pre-join. `state` is the snapshot that follows. */
+  async joinMeetingByTaps(state = buildMeetingState()) {
     await this.openPrejoin(state);
     this.server.stateAfterJoin = state;
     await pressButton('Join meeting');
     await screen.findByRole('button', { name: 'Leave' });
+  }
+
+  /** Makes the calls of `joinMeetingByTaps` without rendering its two screens, which halves a test's time. */
+  async joinMeeting(state = buildMeetingState()) {
+    const grant = this.prepareGrant(state);
+    this.server.stateAfterJoin = state;
+    await this.launch();
+    const services = await getServices();
+    const meeting = startParticipation(services, grant, 'Dr Lin');
+    meeting.socket.connect();
+    await enableAllDevices(services);
+    await meeting.join();
+    act(() => navigationRef.navigate('Meeting'));
+    await screen.findByRole('button', { name: 'Leave' });
+  }
+
+  private prepareGrant({ meeting, selfId }) {
+    const grant = { participantId: selfId, participantToken: 'token', meeting };
+    this.server.state = buildMeetingState({
+      meeting,
+      participants: [buildParticipant({ id: selfId, state: 'prejoin' })],
+    });
+    this.server.setResponse('POST /meetings/resolve', grant);
+    return grant;
   }
 }
 
@@ -106,7 +129,9 @@ export function setUpApp() {
   afterEach(async () => {
     for (const { value } of createServices.mock.results) {
       const { activeMeeting, queryClient } = await value;
-      activeMeeting.getValue()?.leave();
+      const meeting = activeMeeting.getValue();
+      meeting?.leave();
+      meeting?.socket.disconnect();
       queryClient.clear();
     }
     createServices.mockClear();

@@ -109,7 +109,7 @@ describe('Pre-join', () => {
 
 describe('Waiting', () => {
   it('lets the user mute before being admitted', async () => {
-    await app.joinMeeting(
+    await app.joinMeetingByTaps(
       buildMeetingState({ participants: [buildParticipant({ id: 'a', state: 'waiting' })] }),
     );
 
@@ -144,7 +144,7 @@ describe('a screen reader', () => {
   });
 
   it('cannot reach the screen behind a dialog', async () => {
-    await app.joinMeeting();
+    await app.joinMeetingByTaps();
 
     await pressButton('Leave');
     await screen.findByRole('button', { name: 'Cancel' });

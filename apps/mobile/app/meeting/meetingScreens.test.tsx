@@ -53,7 +53,7 @@ describe('Waiting', () => {
   const self = buildParticipant({ id: 'a', state: 'waiting' });
 
   it('says when the host has not joined', async () => {
-    await app.joinMeeting(
+    await app.joinMeetingByTaps(
       buildMeetingState({ participants: [self], meeting: buildMeeting({ moderatorPresent: false }) }),
     );
 
@@ -61,7 +61,7 @@ describe('Waiting', () => {
   });
 
   it('opens the call on admission', async () => {
-    await app.joinMeeting(buildMeetingState({ participants: [self] }));
+    await app.joinMeetingByTaps(buildMeetingState({ participants: [self] }));
 
     app.server.replayEvent('participant.state', { ...self, state: 'admitted' });
 
@@ -69,7 +69,7 @@ describe('Waiting', () => {
   });
 
   it('returns Home with the message on denial', async () => {
-    await app.joinMeeting(buildMeetingState({ participants: [self] }));
+    await app.joinMeetingByTaps(buildMeetingState({ participants: [self] }));
 
     app.server.replayEvent('connection.close', { reason: 'denied' });
 
@@ -79,7 +79,7 @@ describe('Waiting', () => {
 
 describe('In-meeting', () => {
   it('shows 4 tiles a page on a phone', async () => {
-    await app.joinMeeting(buildRoom(12));
+    await app.joinMeetingByTaps(buildRoom(12));
 
     expect(await screen.findAllByLabelText(/^Doctor \d+$/)).toHaveLength(4);
   });
@@ -87,20 +87,20 @@ describe('In-meeting', () => {
   it('shows 9 tiles a page on a tablet', async () => {
     setWindowSize(1180, 820);
 
-    await app.joinMeeting(buildRoom(12));
+    await app.joinMeetingByTaps(buildRoom(12));
 
     expect(await screen.findAllByLabelText(/^Doctor \d+$/)).toHaveLength(9);
   });
 
   it('mirrors only the local front camera', async () => {
-    await app.joinMeeting(buildRoom(2));
+    await app.joinMeetingByTaps(buildRoom(2));
 
     expect(await within(screen.getByLabelText('Doctor 0')).findByTestId('mirrored-video')).toBeOnTheScreen();
     expect(await within(screen.getByLabelText('Doctor 1')).findByTestId('video')).toBeOnTheScreen();
   });
 
   it('does not mirror the rear camera', async () => {
-    await app.joinMeeting();
+    await app.joinMeetingByTaps();
 
     await pressButton('More');
     await pressButton('Switch camera');
@@ -109,7 +109,7 @@ describe('In-meeting', () => {
   });
 
   it('tells the server when the user mutes', async () => {
-    await app.joinMeeting();
+    await app.joinMeetingByTaps();
 
     await pressButton('Mute');
 
@@ -122,7 +122,7 @@ describe('In-meeting', () => {
   });
 
   it('offers a guest no End', async () => {
-    await app.joinMeeting();
+    await app.joinMeetingByTaps();
 
     await pressButton('Leave');
 
@@ -131,7 +131,7 @@ describe('In-meeting', () => {
   });
 
   it('takes a guest whose token expired to Join', async () => {
-    await app.joinMeeting();
+    await app.joinMeetingByTaps();
 
     app.server.replayEvent('connection.close', { reason: 'expired' });
 

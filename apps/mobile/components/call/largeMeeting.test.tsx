@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { pressButton, setUpApp, setWindowSize } from '../../../../test/app/setUpApp';
 import { trackRenders } from '../../../../test/app/trackRenders';
@@ -23,11 +24,21 @@ async function startSpeaking(participantId) {
   );
 }
 
+// The carousel renders its pages again on its first animation frame.
+function waitUntilRendersStop() {
+  return waitFor(async () => {
+    const countRendersOutside = trackRenders();
+    await sleep(100);
+    expect(countRendersOutside(getClock())).toBe(0);
+  });
+}
+
 beforeEach(async () => {
   const createSession = jest.spyOn(app.adapters.media, 'createSession');
   setWindowSize(1180, 820);
   await app.joinMeeting(buildMeetingState({ participants, chatMessages: buildChatMessages(0, 50) }));
   await waitFor(() => expect(screen.getAllByTestId(/video$/)).toHaveLength(9));
+  await waitUntilRendersStop();
   registerTile = jest.spyOn(createSession.mock.results[0].value.transport, 'registerTile');
 });
 

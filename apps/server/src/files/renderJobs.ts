@@ -19,10 +19,12 @@ const RENDER_CONCURRENCY = 2;
 /** After this long, rendering previews in advance yields its worker to more urgent jobs. */
 const BACKGROUND_TIME_SLICE_MS = 250;
 
+// One pool for each process: its children hold no state of a server, and take seconds to start.
+const renderers = new RendererPool();
+
 export function createRenderJobPool(services: Services): JobPool {
   const { database, logger } = services;
   const { dataDirectory } = services.config;
-  const renderers = new RendererPool();
   const imagePathsInProgress = new Set<string>();
 
   function reportFailure(error: unknown, { fileId }: FileReference): FileErrorCode {
