@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const DRAG_STEP_COUNT = 6;
 
@@ -14,6 +14,14 @@ export async function openLongPressMenu(locator: Locator) {
   await page.mouse.down();
   await page.getByRole('dialog').waitFor();
   await page.mouse.up();
+}
+
+/** Scrolls the virtualized list under the pointer, by `stepY` at a time. */
+export async function scrollUntilVisible(locator: Locator, stepY) {
+  await expect(async () => {
+    await locator.page().mouse.wheel(0, stepY);
+    await expect(locator).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
 }
 
 /** Drags from one point to another, and leaves the pointer down. */

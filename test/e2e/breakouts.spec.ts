@@ -1,5 +1,6 @@
+import { advanceClock } from '../browser/advanceClock';
 import { expect, test } from '../browser/fixtures';
-import { continueDrag, getCenter, startMemberDrag } from '../browser/gestures';
+import { continueDrag, getCenter, scrollUntilVisible, startMemberDrag } from '../browser/gestures';
 import { openBreakoutRooms } from '../support/breakouts';
 import {
   createAccount,
@@ -60,11 +61,11 @@ test('a name dragged to the edge of the list reaches a room that was out of view
   const { host } = await openBreakoutsPanel({ openApp, server }, 1);
   await host.getTab('breakouts.manual').click();
   await getRoomCard(host, 'Not assigned').getByText('Guest 1').waitFor();
-  for (let roomCount = 3; roomCount <= 8; roomCount += 1) {
+  for (let roomCount = 3; roomCount <= 20; roomCount += 1) {
     await host.getButton('breakouts.moreRooms').click();
   }
-  await getRoomCard(host, 'Room 8').waitFor();
   const firstRoom = getRoomCard(host, 'Room 1');
+  await scrollUntilVisible(getRoomCard(host, 'Room 20'), 1000);
 
   await startMemberDrag(host.page, 'Guest 1');
   await continueDrag(host.page, { x: 200, y: 140 });
@@ -79,10 +80,7 @@ test('the countdown runs on a phone whose clock is three hours ahead', async ({ 
   const { meeting, host } = await startLiveMeeting(server);
   await openBreakoutRooms(host, [[]]);
   const guest = await openApp();
-  await guest.page.evaluate((offsetMs) => {
-    const getTimeMs = Date.now;
-    Date.now = () => getTimeMs() + offsetMs;
-  }, 3 * HOUR_MS);
+  await advanceClock(guest, 3 * HOUR_MS);
   await guest.joinCall(meeting);
 
   await host.sendCommand('breakout.close', {});

@@ -1,13 +1,19 @@
 import type { BreakoutStatus } from '@xinglin/protocol';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { panelStyles } from '@/components/call/PanelBody';
 import { DragPreview } from '@/components/gallery/DragPreview';
-import { AppText } from '@/components/ui';
+import { AppText, Column } from '@/components/ui';
 import { useCommand } from '@/hooks/useCommand';
 import { useDragAndDrop, type Pointer } from '@/hooks/useDragAndDrop';
 import { useMeetingState } from '@/hooks/useMeetingState';
-import { selectRoomGroups, type RoomGroup, type RoomMember } from '@/lib/breakouts/roomGroups';
+import {
+  selectRoomGroups,
+  splitIntoCells,
+  type RoomCell,
+  type RoomGroup,
+  type RoomMember,
+} from '@/lib/breakouts/roomGroups';
 import { showMenu } from '@/lib/dialogs';
 import { t } from '@/lib/i18n';
 import { MemberChip } from './MemberChip';
@@ -15,6 +21,10 @@ import { RoomCard } from './RoomCard';
 
 const AUTO_SCROLL_STEP = 10;
 const AUTO_SCROLL_INTERVAL_MS = 16;
+const CELL_BATCH_SIZE = 3;
+// In heights of the list. The dragged chip owns the gesture, so nothing may unmount during a drag.
+const WINDOW_SIZE = 3;
+const DRAG_WINDOW_SIZE = 1000;
 
 interface RoomListProps {
   status: BreakoutStatus | null;
@@ -26,16 +36,22 @@ interface RoomListProps {
 export function RoomList({ status, children }: RoomListProps): ReactElement {
   const groups = useMeetingState(selectRoomGroups);
   const assign = useCommand('breakout.assign');
-  const scrollRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList<RoomCell>>(null);
   const scrollOffsetRef = useRef(0);
-  const cardsRef = useRef<(View | null)[]>([]);
+  const cellViewsRef = useRef(new Map<string, View | null>());
+  const cells = splitIntoCells(groups);
   const canMove = status === 'draft' || status === 'open';
 
-  function findGroup({ y }: Pointer): RoomGroup | undefined {
-    return groups.find((_group, index) => {
-      const frame = cardsRef.current[index]?.getBoundingClientRect();
+  function findGroup({ y }: Pointer, area: DOMRect): RoomGroup | undefined {
+    // Above and below the list there are rooms that the user cannot see.
+    if (y < area.top || y > area.bottom) {
+      return undefined;
+    }
+    const cell = cells.find(({ key }) => {
+      const frame = cellViewsRef.current.get(key)?.getBoundingClientRect();
       return frame && y >= frame.top && y <= frame.bottom;
     });
+    return cell?.group;
   }
 
   function moveMember(participantId: string, { room, members }: RoomGroup): void {
@@ -58,8 +74,8 @@ export function RoomList({ status, children }: RoomListProps): ReactElement {
   }
 
   function scrollList(direction: number): void {
-    scrollRef.current?.scrollTo({
-      y: scrollOffsetRef.current + direction * AUTO_SCROLL_STEP,
+    listRef.current?.scrollToOffset({
+      offset: scrollOffsetRef.current + direction * AUTO_SCROLL_STEP,
       animated: false,
     });
   }
@@ -70,40 +86,48 @@ export function RoomList({ status, children }: RoomListProps): ReactElement {
     edges: { axis: 'y', intervalMs: AUTO_SCROLL_INTERVAL_MS, onHold: scrollList },
   });
 
+  function renderCell({ item: cell }: { item: RoomCell }): ReactElement {
+    return (
+      <View ref={(view) => void cellViewsRef.current.set(cell.key, view)}>
+        <RoomCard cell={cell} isOpen={status === 'open'} isDropTarget={cell.group === drag.hoveredTarget}>
+          {cell.members.map((member) => (
+            <MemberChip
+              key={member.id}
+              member={member}
+              drag={drag}
+              canMove={canMove}
+              onPress={() => showMoveMenu(member, cell.group)}
+            />
+          ))}
+        </RoomCard>
+      </View>
+    );
+  }
+
   return (
     <View ref={drag.areaRef} style={styles.area}>
-      <ScrollView
-        ref={scrollRef}
+      <FlatList
+        ref={listRef}
+        data={cells}
+        renderItem={renderCell}
+        initialNumToRender={CELL_BATCH_SIZE}
+        maxToRenderPerBatch={CELL_BATCH_SIZE}
+        windowSize={drag.draggedItem ? DRAG_WINDOW_SIZE : WINDOW_SIZE}
+        // Android would cancel the gesture of a chip that scrolls out of view.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={AUTO_SCROLL_INTERVAL_MS}
-        contentContainerStyle={[panelStyles.content, panelStyles.body]}
+        contentContainerStyle={panelStyles.content}
         onScroll={({ nativeEvent }) => {
           scrollOffsetRef.current = nativeEvent.contentOffset.y;
         }}
-      >
-        {children}
-        {canMove && <AppText variant="caption">{t('breakouts.moveHint')}</AppText>}
-        {groups.map((group, index) => (
-          <View
-            key={group.room?.id ?? 'main'}
-            ref={(view) => {
-              cardsRef.current[index] = view;
-            }}
-          >
-            <RoomCard group={group} isOpen={status === 'open'} isDropTarget={group === drag.hoveredTarget}>
-              {group.members.map((member) => (
-                <MemberChip
-                  key={member.id}
-                  member={member}
-                  drag={drag}
-                  canMove={canMove}
-                  onPress={() => showMoveMenu(member, group)}
-                />
-              ))}
-            </RoomCard>
-          </View>
-        ))}
-      </ScrollView>
+        ListHeaderComponent={
+          <Column gap="medium">
+            {children}
+            {canMove && <AppText variant="caption">{t('breakouts.moveHint')}</AppText>}
+          </Column>
+        }
+      />
       {drag.draggedItem && (
         <DragPreview
           participantId={drag.draggedItem.id}

@@ -1,7 +1,11 @@
 import type { BreakoutRoom, MeetingState } from '@xinglin/protocol';
+import { splitIntoChunks } from '../collections';
 import { t } from '../i18n';
 import { formatParticipantName } from '../participants/roster';
 import { formatRoomName } from './roomName';
+
+// Fills its last line whether one, two, three or four names fit across.
+const MEMBERS_PER_CELL = 12;
 
 export interface RoomMember {
   id: string;
@@ -15,6 +19,15 @@ export interface RoomGroup {
   room: BreakoutRoom | null;
   title: string;
   members: RoomMember[];
+}
+
+/** A part of a group's card. */
+export interface RoomCell {
+  key: string;
+  group: RoomGroup;
+  members: RoomMember[];
+  isFirst: boolean;
+  isLast: boolean;
 }
 
 /** Lists each admitted participant once: under the breakout room they are in, or else the one assigned. */
@@ -35,4 +48,18 @@ export function selectRoomGroups({ breakout, participants, selfId }: MeetingStat
         isAbsent: !isDraft && room !== null && participant.roomId === null,
       })),
   }));
+}
+
+/** Splits each group into the cells of a virtualized list. A group without members has one cell. */
+export function splitIntoCells(groups: RoomGroup[]): RoomCell[] {
+  return groups.flatMap((group) => {
+    const chunks = group.members.length === 0 ? [[]] : splitIntoChunks(group.members, MEMBERS_PER_CELL);
+    return chunks.map((members, index) => ({
+      key: `${group.room?.id ?? 'main'}:${index}`,
+      group,
+      members,
+      isFirst: index === 0,
+      isLast: index === chunks.length - 1,
+    }));
+  });
 }
