@@ -13,23 +13,39 @@ export type PanelName =
   | 'reactions'
   | 'share';
 
+/** A panel remounts when rotation moves it between the sheet and the side, so its input is kept here. */
 interface CallState {
   openPanel: PanelName | null;
+  /** The search text of the participant list or the recipient picker. */
+  nameQuery: string;
+  isRecipientPickerOpen: boolean;
+  broadcastDraft: string;
   /** Why the last meeting closed. Home explains it until the user dismisses it. */
   closeReason: CloseReason | null;
 }
 
-const initialState: CallState = { openPanel: null, closeReason: null };
+const INITIAL_PANEL_STATE = { openPanel: null, nameQuery: '', isRecipientPickerOpen: false };
+const initialState: CallState = { ...INITIAL_PANEL_STATE, broadcastDraft: '', closeReason: null };
 
 const callSlice = createSlice({
   name: 'call',
   initialState,
   reducers: {
     panelOpened(state, action: PayloadAction<PanelName>) {
-      state.openPanel = action.payload;
+      return { ...state, ...INITIAL_PANEL_STATE, openPanel: action.payload };
     },
     panelClosed(state) {
-      state.openPanel = null;
+      return { ...state, ...INITIAL_PANEL_STATE };
+    },
+    nameQueryChanged(state, action: PayloadAction<string>) {
+      state.nameQuery = action.payload;
+    },
+    recipientPickerToggled(state, action: PayloadAction<boolean>) {
+      state.isRecipientPickerOpen = action.payload;
+      state.nameQuery = '';
+    },
+    broadcastDraftChanged(state, action: PayloadAction<string>) {
+      state.broadcastDraft = action.payload;
     },
     closeReasonDismissed(state) {
       state.closeReason = null;
@@ -38,8 +54,15 @@ const callSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(meetingOpened, () => initialState)
-      .addCase(meetingClosed, (_state, action) => ({ openPanel: null, closeReason: action.payload.reason })),
+      .addCase(meetingClosed, (_state, action) => ({ ...initialState, closeReason: action.payload.reason })),
 });
 
-export const { panelOpened, panelClosed, closeReasonDismissed } = callSlice.actions;
+export const {
+  panelOpened,
+  panelClosed,
+  nameQueryChanged,
+  recipientPickerToggled,
+  broadcastDraftChanged,
+  closeReasonDismissed,
+} = callSlice.actions;
 export const callReducer = callSlice.reducer;

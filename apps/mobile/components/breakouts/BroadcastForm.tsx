@@ -3,19 +3,25 @@ import { breakoutCommandSchemas } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Button, Card, TextField } from '@/components/ui';
 import { useCommand } from '@/hooks/useCommand';
+import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
+import { broadcastDraftChanged } from '@/store/callSlice';
 
 export function BroadcastForm(): ReactElement {
+  const dispatch = useDispatch();
+  const draft = useAppSelector(({ call }) => call.broadcastDraft);
   const broadcast = useCommand('breakout.broadcast');
   const { control, handleSubmit, reset } = useForm({
     resolver: yupResolver(breakoutCommandSchemas['breakout.broadcast']),
-    defaultValues: { text: '' },
+    defaultValues: { text: draft },
   });
 
   function clearForm(): void {
-    reset();
+    reset({ text: '' });
+    dispatch(broadcastDraftChanged(''));
     Keyboard.dismiss();
   }
 
@@ -29,6 +35,7 @@ export function BroadcastForm(): ReactElement {
         label={t('breakouts.broadcast')}
         placeholder={t('breakouts.broadcastPlaceholder')}
         returnKeyType="send"
+        onChangeText={(text) => dispatch(broadcastDraftChanged(text))}
         onSubmitEditing={() => void submitForm()}
       />
       <Button

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { expectPayloads } from '../../../../test/app/commands';
-import { fillField, pressButton, setUpApp } from '../../../../test/app/setUpApp';
+import { fillField, pressButton, setUpApp, setWindowSize } from '../../../../test/app/setUpApp';
 import { buildMeetingState, buildParticipant } from '../../../../test/support/builders';
 
 const app = setUpApp();
@@ -109,6 +109,25 @@ describe('the Breakouts panel', () => {
     await pressButton('Send to all rooms');
 
     await expectPayloads(app.server, 'breakout.broadcast', [{ text: '还剩五分钟' }]);
+  });
+
+  it('keeps an unsent broadcast through rotation', async () => {
+    await openPanel(buildBreakout('open'));
+    await fillField('Broadcast message', 'Five minutes');
+
+    act(() => setWindowSize(844, 390));
+
+    expect(await screen.findByLabelText('Broadcast message')).toHaveDisplayValue('Five minutes');
+  });
+
+  it('clears a broadcast that is sent after rotation', async () => {
+    await openPanel(buildBreakout('open'));
+    await fillField('Broadcast message', 'Five minutes');
+    act(() => setWindowSize(844, 390));
+
+    await pressButton('Send to all rooms');
+
+    await waitFor(() => expect(screen.getByLabelText('Broadcast message')).toHaveDisplayValue(''));
   });
 
   it('keeps a broadcast that is too long, and names the limit', async () => {

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { pressButton, setUpApp, setWindowSize } from '../../../../test/app/setUpApp';
+import { fillField, pressButton, setUpApp, setWindowSize } from '../../../../test/app/setUpApp';
 import { buildMeetingState, buildParticipant } from '../../../../test/support/builders';
 
 const app = setUpApp();
@@ -55,5 +55,27 @@ describe('the side panel of a phone held sideways', () => {
     await openChat();
 
     expect(screen.getByLabelText('Admit Dr Sun', { includeHiddenElements: true })).not.toBeVisible();
+  });
+});
+
+describe('a name search', () => {
+  beforeEach(async () => {
+    await openChat();
+    await pressButton('Send to Everyone');
+    await fillField('Search by name', 'Sun');
+  });
+
+  it('survives rotation', async () => {
+    act(() => setWindowSize(844, 390));
+
+    expect(await screen.findByLabelText('Search by name')).toHaveDisplayValue('Sun');
+  });
+
+  it('does not filter the next panel', async () => {
+    fireEvent(screen.getByLabelText('Search by name'), 'accessibilityEscape');
+
+    await pressButton(/^People/);
+
+    expect(await screen.findByLabelText('Search by name')).toHaveDisplayValue('');
   });
 });

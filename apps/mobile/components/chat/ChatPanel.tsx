@@ -1,17 +1,21 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useDispatch } from 'react-redux';
+import { useAppSelector } from '@/hooks/useStore';
+import { recipientPickerToggled } from '@/store/callSlice';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { RecipientPicker } from './RecipientPicker';
 
 export function ChatPanel(): ReactElement {
-  const [isPickerOpen, setPickerOpen] = useState(false);
+  const dispatch = useDispatch();
+  const isPickerOpen = useAppSelector(({ call }) => call.isRecipientPickerOpen);
   if (isPickerOpen) {
-    return <RecipientPicker onClose={() => setPickerOpen(false)} />;
+    return <RecipientPicker onClose={() => dispatch(recipientPickerToggled(false))} />;
   }
   return (
     <>
       <MessageList />
-      <Composer onChangeRecipient={() => setPickerOpen(true)} />
+      <Composer onChangeRecipient={() => dispatch(recipientPickerToggled(true))} />
     </>
   );
 }

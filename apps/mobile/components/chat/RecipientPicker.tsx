@@ -1,5 +1,5 @@
 import { selectRoomParticipants, type RosterState } from '@xinglin/protocol';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { panelStyles } from '@/components/call/PanelBody';
@@ -56,7 +56,7 @@ function RecipientRow({ recipient, onChoose }: RecipientRowProps): ReactElement 
 
 export function RecipientPicker({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useDispatch();
-  const [query, setQuery] = useState('');
+  const query = useAppSelector(({ call }) => call.nameQuery);
   const recipients = useMeetingState(selectRecipients);
   useBackButton(onClose);
 
@@ -78,7 +78,7 @@ export function RecipientPicker({ onClose }: { onClose: () => void }): ReactElem
           <Row gap="small" style={styles.search}>
             <IconButton icon="chevron-left" label={t('common.back')} onPress={onClose} />
             <Column isFlexible>
-              <NameSearch query={query} onChange={setQuery} />
+              <NameSearch />
             </Column>
           </Row>
           <RecipientRow recipient={null} onChoose={chooseRecipient} />

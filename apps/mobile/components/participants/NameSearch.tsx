@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { AppText, Column, IconDisc, TextBox } from '@/components/ui';
+import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
+import { nameQueryChanged } from '@/store/callSlice';
 
-interface NameSearchProps {
-  query: string;
-  onChange: (query: string) => void;
-}
-
-export function NameSearch({ query, onChange }: NameSearchProps): ReactElement {
+export function NameSearch(): ReactElement {
+  const dispatch = useDispatch();
+  const query = useAppSelector(({ call }) => call.nameQuery);
   return (
     <TextBox
       icon="search"
@@ -21,7 +21,7 @@ export function NameSearch({ query, onChange }: NameSearchProps): ReactElement {
       enterKeyHint="search"
       disableFullscreenUI
       value={query}
-      onChangeText={onChange}
+      onChangeText={(text) => dispatch(nameQueryChanged(text))}
     />
   );
 }

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, type SectionListData } from 'react-native';
 import { PanelFooter, panelStyles } from '@/components/call/PanelBody';
 import { AppText, Button, Divider, Row } from '@/components/ui';
 import { useFormFactor } from '@/hooks/useFormFactor';
 import { useInvite } from '@/hooks/useInvite';
 import { useIsModerator, useMeetingState } from '@/hooks/useMeetingState';
+import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import { selectRosterSections } from '@/lib/participants/roster';
 import { spacing } from '@/lib/theme';
@@ -60,7 +61,7 @@ function ActionButtons(): ReactElement {
 /** On a phone held sideways the buttons scroll with the list, which a fixed footer would leave one row high. */
 export function ParticipantsPanel(): ReactElement {
   const { isShort } = useFormFactor();
-  const [query, setQuery] = useState('');
+  const query = useAppSelector(({ call }) => call.nameQuery);
   const { waitingIds, admittedIds } = useMeetingState((state) => selectRosterSections(state, query));
   return (
     <>
@@ -74,7 +75,7 @@ export function ParticipantsPanel(): ReactElement {
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={panelStyles.content}
-        ListHeaderComponent={<NameSearch query={query} onChange={setQuery} />}
+        ListHeaderComponent={<NameSearch />}
         ListEmptyComponent={NoMatches}
         ListFooterComponent={
           isShort ? (
