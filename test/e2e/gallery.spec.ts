@@ -117,3 +117,16 @@ test('the gallery stays on its page through rotation, departures and arrivals', 
   await viewer.page.getByRole('button', { name: 'Page 2 of 3' }).waitFor();
   await expect(viewer.getTile('Guest 3').locator('video')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('on a tablet, a tap on the gallery closes More', async ({ openApp, server }) => {
+  const { meeting } = await startLiveMeeting(server);
+  const app = await openApp({ viewport: 'tablet' });
+  await app.joinCall(meeting);
+  await app.tapToolbarButton('call.more');
+  const panel = app.page.getByRole('region', { name: 'More' });
+  await panel.waitFor();
+
+  await app.page.mouse.click(100, 300);
+
+  await expect(panel).toBeHidden();
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,16 +48,27 @@ function Panel({ titleKey, Content }: PanelDefinition): ReactElement {
 }
 
 export function SidePanelHost(): ReactElement | null {
+  const dispatch = useDispatch();
   const panel = useOpenPanel('side');
   return (
     panel && (
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="padding"
-        style={[styles.sidePanel, panel.height === 'content' && styles.floatingPanel]}
-      >
-        <Panel {...panel} />
-      </KeyboardAvoidingView>
+      <>
+        {panel.isPopover && (
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={() => dispatch(panelClosed())}
+          />
+        )}
+        <KeyboardAvoidingView
+          automaticOffset
+          behavior="padding"
+          style={[styles.sidePanel, panel.isPopover && styles.popover]}
+        >
+          <Panel {...panel} />
+        </KeyboardAvoidingView>
+      </>
     )
   );
 }
@@ -104,6 +115,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
     backgroundColor: colors.page,
   },
-  // A panel that is open for a moment covers a corner of the stage instead of rearranging it.
-  floatingPanel: { position: 'absolute', right: 0, bottom: 0, maxHeight: '97%', boxShadow: shadows.floating },
+  popover: { position: 'absolute', right: 0, bottom: 0, maxHeight: '97%', boxShadow: shadows.floating },
 });

@@ -15,12 +15,14 @@ export interface PanelDefinition {
   titleKey: MessageKey;
   /** The height of the sheet on a phone. */
   height: 'full' | 'content';
+  /** Beside the stage, a panel that is open for a moment covers a corner instead of rearranging the stage. */
+  isPopover?: boolean;
   isForModerators?: boolean;
   Content: ComponentType;
 }
 
 export const PANELS: Record<PanelName, PanelDefinition> = {
-  background: { titleKey: 'backgrounds.title', height: 'content', Content: BackgroundPanel },
+  background: { titleKey: 'backgrounds.title', height: 'content', isPopover: true, Content: BackgroundPanel },
   breakouts: { titleKey: 'breakouts.title', height: 'full', isForModerators: true, Content: BreakoutsPanel },
   chat: { titleKey: 'chat.title', height: 'full', Content: ChatPanel },
   hostControls: {
@@ -29,9 +31,9 @@ export const PANELS: Record<PanelName, PanelDefinition> = {
     isForModerators: true,
     Content: HostControlsPanel,
   },
-  reactions: { titleKey: 'reactions.title', height: 'content', Content: ReactionsPanel },
+  reactions: { titleKey: 'reactions.title', height: 'content', isPopover: true, Content: ReactionsPanel },
   share: { titleKey: 'share.title', height: 'content', Content: SharePanel },
-  details: { titleKey: 'call.details', height: 'content', Content: DetailsPanel },
-  more: { titleKey: 'call.more', height: 'content', Content: MorePanel },
+  details: { titleKey: 'call.details', height: 'content', isPopover: true, Content: DetailsPanel },
+  more: { titleKey: 'call.more', height: 'content', isPopover: true, Content: MorePanel },
   participants: { titleKey: 'participants.title', height: 'full', Content: ParticipantsPanel },
 };
