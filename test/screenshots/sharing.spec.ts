@@ -107,9 +107,9 @@ test('viewing, drawing and reading', async ({ openApp, server, language }) => {
   await captureScreen(app, 'share-drawing');
   await app.getButton('common.done').click();
   await app.getButton('share.zoom').click();
-  await app.getButton('share.hideVideos').click();
+  await app.getButton('share.enterFullScreen').click();
   await captureScreen(app, 'share-viewer-zoomed-alone');
-  await app.getButton('share.showVideos').click();
+  await app.getButton('share.exitFullScreen').click();
 
   await shareFiles(server, host, await drawLabReport(TITLES[language].labs));
   await waitForDetail(app, TITLES[language].labs, 1, 3);

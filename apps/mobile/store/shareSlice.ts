@@ -29,9 +29,11 @@ interface ShareSliceState {
   uploads: Upload[];
   /** By URL path. */
   pageImages: Record<string, PageImage>;
+  /** The share that this device shows full screen. The next share starts at the normal size. */
+  fullScreenShareId: string | null;
 }
 
-const initialState: ShareSliceState = { uploads: [], pageImages: {} };
+const initialState: ShareSliceState = { uploads: [], pageImages: {}, fullScreenShareId: null };
 
 export function isUploadPending({ status }: Upload): boolean {
   return PENDING_STATUSES.some((pendingStatus) => pendingStatus === status);
@@ -66,6 +68,9 @@ const shareSlice = createSlice({
     pageImageFailed(state, action: PayloadAction<string>) {
       state.pageImages[action.payload] = { status: 'failed' };
     },
+    fullScreenShareChanged(state, action: PayloadAction<string | null>) {
+      state.fullScreenShareId = action.payload;
+    },
     pageImagesRetried(state) {
       for (const image of Object.values(state.pageImages)) {
         if (image.status === 'failed') {
@@ -84,5 +89,6 @@ export const {
   pageImageLoaded,
   pageImageFailed,
   pageImagesRetried,
+  fullScreenShareChanged,
 } = shareSlice.actions;
 export const shareReducer = shareSlice.reducer;

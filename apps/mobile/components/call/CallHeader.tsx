@@ -4,9 +4,11 @@ import { useDispatch } from 'react-redux';
 import { QualityIndicator } from '@/components/connection/QualityIndicator';
 import { AudioRouteButton } from '@/components/devices/AudioRouteButton';
 import { RecordingIndicator } from '@/components/recordings/RecordingIndicator';
+import { HeaderShareBar } from '@/components/share/ShareBar';
 import { AppText, Button, Icon, Row, Touchable } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useServerClock } from '@/hooks/useClock';
+import { useFormFactor } from '@/hooks/useFormFactor';
 import { useLeavePrompt } from '@/hooks/useLeavePrompt';
 import { useMeetingState } from '@/hooks/useMeetingState';
 import { t } from '@/lib/i18n';
@@ -26,6 +28,7 @@ function ElapsedTime(): ReactElement {
 
 export function CallHeader(): ReactElement {
   const dispatch = useDispatch();
+  const { isShort } = useFormFactor();
   const title = useMeetingState((state) => state.meeting.title);
   const { showPrompt, isEnding } = useLeavePrompt();
   useBackButton(showPrompt);
@@ -49,6 +52,7 @@ export function CallHeader(): ReactElement {
           <QualityIndicator />
         </Row>
       </Touchable>
+      {isShort && <HeaderShareBar />}
       <Button
         size="small"
         variant="danger"

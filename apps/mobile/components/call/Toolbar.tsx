@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatButton } from '@/components/chat/ChatButton';
 import { ParticipantsButton } from '@/components/participants/ParticipantsButton';
@@ -7,6 +7,8 @@ import { ReactionsButton } from '@/components/reactions/ReactionsButton';
 import { ShareButton } from '@/components/share/ShareButton';
 import { Row } from '@/components/ui';
 import { useDeviceToggle } from '@/hooks/useDeviceToggle';
+import { useFormFactor } from '@/hooks/useFormFactor';
+import { useIsFullScreen } from '@/hooks/useIsFullScreen';
 import { t } from '@/lib/i18n';
 import type { DeviceKind } from '@/lib/media/adapters';
 import { colors, spacing } from '@/lib/theme';
@@ -21,6 +23,12 @@ function DeviceButton({ device, caption }: { device: DeviceKind; caption?: strin
 
 export function Toolbar(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isShort } = useFormFactor();
+  const isFullScreen = useIsFullScreen();
+  // Only on a phone held sideways is the toolbar a large part of the height.
+  if (isShort && isFullScreen) {
+    return <View style={{ height: insets.bottom }} />;
+  }
   return (
     <Row
       role="toolbar"

@@ -22,7 +22,7 @@ export function ContentFrame({ controls, notices, children }: ContentFrameProps)
     <View style={[styles.frame, isShort && styles.shortFrame]}>
       <MeasuredView style={styles.content}>{children}</MeasuredView>
       <View style={[styles.controls, isShort && styles.shortControls]}>{controls}</View>
-      <View style={styles.notices}>{notices}</View>
+      <View style={[styles.notices, isShort && styles.shortNotices]}>{notices}</View>
     </View>
   );
 }
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.callTile,
   },
-  shortControls: { flexWrap: 'wrap', width: WRAPPED_CONTROLS_WIDTH },
+  shortControls: { alignSelf: 'flex-end', flexWrap: 'wrap', width: WRAPPED_CONTROLS_WIDTH },
   notices: {
     position: 'absolute',
     top: spacing.small,
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     pointerEvents: 'box-none',
   },
+  shortNotices: { alignItems: 'flex-start' },
   message: { alignSelf: 'center', maxWidth: 420, paddingHorizontal: spacing.section },
 });

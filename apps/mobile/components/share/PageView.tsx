@@ -17,12 +17,12 @@ import { ZoomButton } from './ZoomArea';
 interface PageViewProps {
   item: FileShareItem;
   title: string;
-  expandButton: ReactNode;
+  fullScreenButton: ReactNode;
   onOpen: (subview: 'reader' | 'pagePicker') => void;
 }
 
 /** The page that the room is looking at, with its controls. It is mounted anew for each page. */
-export function PageView({ item, title, expandButton, onOpen }: PageViewProps): ReactElement {
+export function PageView({ item, title, fullScreenButton, onOpen }: PageViewProps): ReactElement {
   const { id: itemId, pageIndex, pageCount, pageSize } = item;
   const page = useMemo(() => ({ itemId, pageIndex }), [itemId, pageIndex]);
   const isPresenter = useMeetingState(selectIsPresenter);
@@ -62,7 +62,7 @@ export function PageView({ item, title, expandButton, onOpen }: PageViewProps): 
         label={t('share.rotate')}
         onPress={() => control.changeViewport(rotateViewport)}
       />
-      {expandButton}
+      {fullScreenButton}
     </>
   );
 

@@ -38,7 +38,7 @@ function ScreenStatus({ name }: { name: string }): ReactElement {
 }
 
 /** The shared screen, which each viewer zooms alone. */
-export function ScreenView({ expandButton }: { expandButton: ReactNode }): ReactElement {
+export function ScreenView({ fullScreenButton }: { fullScreenButton: ReactNode }): ReactElement {
   const { VideoView } = useAdapters().media;
   const stream = useStoreValue(useActiveMeeting().media.remoteStreams, ({ screen }) => screen);
   const name = useMeetingState(selectPresenterName);
@@ -48,7 +48,7 @@ export function ScreenView({ expandButton }: { expandButton: ReactNode }): React
       controls={
         <>
           {stream && <ZoomButton control={control} />}
-          {expandButton}
+          {fullScreenButton}
         </>
       }
     >

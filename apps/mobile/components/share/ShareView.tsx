@@ -1,13 +1,16 @@
 import type { ShareItem, ShareSession } from '@xinglin/protocol';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Filmstrip } from '@/components/gallery/Filmstrip';
 import { Column } from '@/components/ui';
 import { useFormFactor } from '@/hooks/useFormFactor';
+import { useIsFullScreen } from '@/hooks/useIsFullScreen';
 import { useAppSelector } from '@/hooks/useStore';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { t } from '@/lib/i18n';
 import { getItemTitle } from '@/lib/share/shareSelectors';
+import { fullScreenShareChanged } from '@/store/shareSlice';
 import { ControlButton } from './ContentFrame';
 import { DocumentReader } from './DocumentReader';
 import { PagePicker } from './PagePicker';
@@ -29,9 +32,10 @@ export function ShareView({
   share: ShareSession;
   activeItem: ShareItem;
 }): ReactElement {
+  const dispatch = useDispatch();
   const { isLandscape, isShort } = useFormFactor();
   const isPanelOpen = useAppSelector((state) => state.call.openPanel !== null);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const isFullScreen = useIsFullScreen();
   const [subview, setSubview] = useState<Subview | null>(null);
   const subviewItem = share.items.find(({ id }) => id === subview?.itemId);
   if (subview && !subviewItem) {
@@ -39,11 +43,11 @@ export function ShareView({
     setSubview(null);
   }
 
-  const expandButton = (
+  const fullScreenButton = (
     <ControlButton
-      icon={isExpanded ? 'minimize' : 'maximize'}
-      label={t(isExpanded ? 'share.showVideos' : 'share.hideVideos')}
-      onPress={() => setIsExpanded(!isExpanded)}
+      icon={isFullScreen ? 'minimize' : 'maximize'}
+      label={t(isFullScreen ? 'share.exitFullScreen' : 'share.enterFullScreen')}
+      onPress={() => dispatch(fullScreenShareChanged(isFullScreen ? null : share.id))}
     />
   );
 
@@ -55,16 +59,16 @@ export function ShareView({
     }
     return (
       <>
-        {!(isExpanded && isShort) && <ShareBar share={share} activeItem={activeItem} />}
+        {!isShort && <ShareBar share={share} activeItem={activeItem} />}
         {activeItem.kind === 'screen' ? (
-          <ScreenView expandButton={expandButton} />
+          <ScreenView fullScreenButton={fullScreenButton} />
         ) : (
           // The key ensures that nothing of the previous page is drawn under the new page's title.
           <PageView
             key={`${activeItem.id}:${activeItem.pageIndex}`}
             item={activeItem}
             title={getItemTitle(activeItem, share.items)}
-            expandButton={expandButton}
+            fullScreenButton={fullScreenButton}
             onOpen={(kind) => setSubview({ kind, itemId: activeItem.id })}
           />
         )}
@@ -74,7 +78,7 @@ export function ShareView({
 
   return (
     <View style={[styles.view, isLandscape && styles.landscapeView]}>
-      {!isExpanded && !(isShort && isPanelOpen) && (
+      {!isFullScreen && !(isShort && isPanelOpen) && (
         <View style={[styles.filmstrip, isLandscape && styles.verticalFilmstrip]}>
           <Filmstrip isVertical={isLandscape} />
         </View>

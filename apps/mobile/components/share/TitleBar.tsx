@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { AppText, Column, IconDisc, Row, type IconName } from '@/components/ui';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { sizes } from '@/lib/theme';
@@ -8,12 +8,13 @@ interface TitleBarProps {
   icon: IconName;
   title: string;
   subtitle: string;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
-export function TitleBar({ icon, title, subtitle, children }: TitleBarProps): ReactElement {
+export function TitleBar({ icon, title, subtitle, style, children }: TitleBarProps): ReactElement {
   return (
-    <Row gap="small" style={barStyles.bar}>
+    <Row gap="small" style={[barStyles.bar, style]}>
       <IconDisc name={icon} size={36} color="onPrimary" fill="primary" />
       <Column isFlexible>
         <AppText

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { pressButton, setUpApp } from '../../../../test/app/setUpApp';
+import { pressButton, setUpApp, setWindowSize } from '../../../../test/app/setUpApp';
 import {
   buildFileItem,
   buildShare,
@@ -123,6 +123,24 @@ describe('a viewer', () => {
     app.server.replayEvent('share.takeOverClosed', { requesterId: 'self', outcome: 'approved' });
 
     expect(await screen.findByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
+  });
+});
+
+describe('full screen on a phone held sideways', () => {
+  beforeEach(async () => {
+    setWindowSize(844, 390);
+    await joinPresentation('other');
+    await pressButton('Full screen');
+  });
+
+  it('hides the toolbar', () => {
+    expect(screen.queryByLabelText('Mute')).not.toBeOnTheScreen();
+  });
+
+  it('ends with the share', async () => {
+    app.server.replayEvent('share.active', { share: null });
+
+    expect(await screen.findByLabelText('Mute')).toBeOnTheScreen();
   });
 });
 

@@ -1,0 +1,8 @@
+import { useMeetingState } from './useMeetingState';
+import { useAppSelector } from './useStore';
+
+/** Whether this device shows the room's share full screen. */
+export function useIsFullScreen(): boolean {
+  const fullScreenShareId = useAppSelector(({ share }) => share.fullScreenShareId);
+  return useMeetingState(({ share }) => share?.id === fullScreenShareId);
+}
