@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { Manager } from 'socket.io-client';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   connectGuest,
@@ -107,6 +108,14 @@ describe('a socket', () => {
     setMaxCount('upgradesPerAddress', 3);
 
     expect(await countOutcomes(4, requestUpgrade)).toEqual({ 101: 3, 400: 1 });
+  });
+
+  it('is closed if it answers pings but never authenticates', async () => {
+    const manager = new Manager(server.url, { transports: ['websocket'], reconnection: false });
+
+    const closeReason = await new Promise((resolve) => manager.once('close', resolve));
+
+    expect(closeReason).toBe('transport close');
   });
 
   it('is refused authentication past the limit of its address', async () => {
