@@ -36,13 +36,17 @@ async function startStalledUpload(state?) {
   return app.adapters.files.sendChunk.mock.calls[0][0].signal;
 }
 
-async function queuePdfBehindPhoto() {
-  app.adapters.files.pickFiles.mockResolvedValueOnce([PHOTO]);
-  await pickFrom('Photos');
+async function queuePdf() {
   await screen.findByText(/Preparing…/);
   await pressButton(/^Share/);
   await pressButton('PDF');
   await screen.findByText('Waiting to upload · Labs.pdf');
+}
+
+async function queuePdfBehindPhoto() {
+  app.adapters.files.pickFiles.mockResolvedValueOnce([PHOTO]);
+  await pickFrom('Photos');
+  await queuePdf();
 }
 
 function expectFileShared(commandCount = 1) {
@@ -65,6 +69,22 @@ it('keeps the active item when a file that was queued behind another is shared',
 
   await expectFileShared(2);
   expect(listShareCommands(app).map(({ payload }) => payload.keepsActiveItem)).toEqual([false, true]);
+});
+
+it('sends a small PDF between two photos of a larger set', async () => {
+  const { pickFiles, sendChunk } = app.adapters.files;
+  pickFiles.mockResolvedValueOnce([PHOTO, { ...PHOTO, uri: 'file:///cache/2.jpg', sizeBytes: 2000 }]);
+  await pickFrom('Photos');
+  await queuePdf();
+
+  await finishProcessing();
+
+  await expectFileShared(3);
+  expect(sendChunk.mock.calls.map(([{ uri }]) => uri)).toEqual([
+    'file:///cache/1.jpg',
+    'file:///cache/labs.pdf',
+    'file:///cache/2.jpg',
+  ]);
 });
 
 it('cancels a queued upload from the share sheet', async () => {

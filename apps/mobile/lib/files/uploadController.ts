@@ -6,8 +6,9 @@ import type { AppServices } from '../services';
 import { selectOwnItems } from '../share/shareSelectors';
 import type { Unsubscribe } from '../ValueStore';
 import { getAuthorizationHeaders } from './authorization';
-import { runUpload } from './runUpload';
+import { shareCurrentFile } from './shareCurrentFile';
 import { TusClient } from './TusClient';
+import { selectNextUpload } from './uploadProgress';
 
 /** Finishing the upload would then start a share, or reach a room, that the user did not choose. */
 function hasLostDestination(upload: Upload, previous: MeetingState, current: MeetingState): boolean {
@@ -18,7 +19,13 @@ function hasLostDestination(upload: Upload, previous: MeetingState, current: Mee
   );
 }
 
-/** Runs the queued uploads one at a time, so that the first appears as early as the link allows. */
+function getChangesAfterFile({ files, fileIndex }: Upload): Partial<Upload> {
+  return fileIndex + 1 < files.length
+    ? { status: 'queued', fileIndex: fileIndex + 1, sentBytes: 0 }
+    : { status: 'shared' };
+}
+
+/** Sends one file at a time, so that the first appears as early as the link allows. */
 export function startUploadController(
   meeting: ActiveMeeting,
   { store, adapters }: AppServices,
@@ -36,8 +43,8 @@ export function startUploadController(
         store.dispatch(uploadChanged({ id: upload.id, changes }));
       }
     }
-    runUpload({ meeting, client, signal, reportChange }, upload).then(
-      () => reportChange({ status: 'shared' }),
+    shareCurrentFile({ meeting, client, signal, reportChange }, upload).then(
+      () => reportChange(getChangesAfterFile(upload)),
       (error: unknown) => {
         const errorCode = error instanceof AppError ? error.code : 'internal_error';
         reportChange({ status: 'failed', errorCode });
@@ -57,7 +64,7 @@ export function startUploadController(
     const { uploads } = store.getState().share;
     if (running) {
       const upload = uploads.find(({ id }) => id === running?.upload.id);
-      if (upload && isUploadPending(upload)) {
+      if (upload && isUploadPending(upload) && upload.status !== 'queued') {
         running.upload = upload;
         return;
       }
@@ -69,7 +76,7 @@ export function startUploadController(
       }
       running = undefined;
     }
-    const nextUpload = uploads.find(({ status }) => status === 'queued');
+    const nextUpload = selectNextUpload(uploads);
     if (nextUpload) {
       startUpload(nextUpload);
     }
@@ -77,8 +84,12 @@ export function startUploadController(
 
   function pauseUploadsWithoutDestination(): void {
     const state = meeting.getState();
-    // The last one first, because pausing the running upload starts the next.
-    for (const upload of store.getState().share.uploads.filter(isUploadPending).reverse()) {
+    // The queued ones first, because pausing the running upload starts the next.
+    const pendingUploads = store
+      .getState()
+      .share.uploads.filter(isUploadPending)
+      .sort((first, second) => Number(second.status === 'queued') - Number(first.status === 'queued'));
+    for (const upload of pendingUploads) {
       if (hasLostDestination(upload, previousState, state)) {
         store.dispatch(uploadChanged({ id: upload.id, changes: { status: 'paused' } }));
       }

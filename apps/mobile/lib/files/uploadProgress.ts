@@ -26,6 +26,14 @@ export function getUploadFraction({ files, fileIndex, sentBytes }: Upload): numb
   return (sumBytes(files.slice(0, fileIndex)) + sentBytes) / Math.max(sumBytes(files), 1);
 }
 
+/** The queued upload with the fewest bytes left, so that a report does not wait for a whole set of photos. */
+export function selectNextUpload(uploads: Upload[]): Upload | undefined {
+  const countRemainingBytes = ({ files, fileIndex }: Upload): number => sumBytes(files.slice(fileIndex));
+  return uploads
+    .filter(({ status }) => status === 'queued')
+    .sort((first, second) => countRemainingBytes(first) - countRemainingBytes(second))[0];
+}
+
 function describeStatus(upload: Upload): string {
   switch (upload.status) {
     case 'failed':

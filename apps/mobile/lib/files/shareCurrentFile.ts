@@ -58,30 +58,29 @@ async function transferFile(
   return fileId;
 }
 
-/** Shares each file as soon as it is ready, so that the room sees the first photo while the others upload. */
-export async function runUpload(run: UploadRun, upload: Upload): Promise<void> {
+/** Uploads the file at `fileIndex` and shares it, so that the room sees a photo while the next ones upload. */
+export async function shareCurrentFile(run: UploadRun, upload: Upload): Promise<void> {
   const { meeting, signal, reportChange } = run;
-  const { id: itemId, roomId, keepsActiveItem } = upload;
-  const fileIds = [...upload.fileIds];
-  for (const [fileIndex, file] of upload.files.entries()) {
-    reportChange({ status: 'uploading', fileIndex, sentBytes: 0 });
-    const fileId = await transferFile(run, file, fileIds[fileIndex], (createdId) => {
-      fileIds[fileIndex] = createdId;
-      reportChange({ fileIds: [...fileIds] });
-    });
-    reportChange({ status: 'processing', sentBytes: file.sizeBytes });
-    await waitUntilReady(run, fileId);
-    assertNotAborted(signal);
-    try {
-      await meeting.socket.sendCommand('share.addFile', { itemId, fileId, roomId, keepsActiveItem });
-    } catch (error) {
-      // The server deletes a file that stays unshared for an hour, so the next attempt has to send it anew.
-      // The earlier files keep their IDs, or the item would get their pages twice.
-      if (hasErrorCode(error, 'not_found')) {
-        reportChange({ fileIds: fileIds.slice(0, fileIndex) });
-      }
-      throw error;
+  const { id: itemId, roomId, keepsActiveItem, files, fileIds, fileIndex } = upload;
+  const file = files[fileIndex];
+  if (!file) {
+    return;
+  }
+  reportChange({ status: 'uploading' });
+  const fileId = await transferFile(run, file, fileIds[fileIndex], (createdId) =>
+    reportChange({ fileIds: [...fileIds.slice(0, fileIndex), createdId, ...fileIds.slice(fileIndex + 1)] }),
+  );
+  reportChange({ status: 'processing', sentBytes: file.sizeBytes });
+  await waitUntilReady(run, fileId);
+  assertNotAborted(signal);
+  try {
+    await meeting.socket.sendCommand('share.addFile', { itemId, fileId, roomId, keepsActiveItem });
+  } catch (error) {
+    // The server deletes a file that stays unshared for an hour, so the next attempt has to send it anew.
+    // The earlier files keep their IDs, or the item would get their pages twice.
+    if (hasErrorCode(error, 'not_found')) {
+      reportChange({ fileIds: fileIds.slice(0, fileIndex) });
     }
-    assertNotAborted(signal);
+    throw error;
   }
 }
