@@ -11,6 +11,10 @@ import {
   type VideoAllocation,
 } from './videoAllocation';
 
+// A new view registers its tiles only once it has been measured. A report before that would end the
+// subscriptions that it is about to need.
+const TILE_REMOVAL_DELAY_MS = 500;
+
 function selectReceivedContent(state: MeetingState): SharedContent {
   if (!state.share || state.share.presenterId === state.selfId) {
     return 'none';
@@ -36,7 +40,7 @@ export class VideoDemandReporter {
     this.scheduleReport();
     return () => {
       this.tiles.delete(tile);
-      this.scheduleReport();
+      this.scheduleReport(TILE_REMOVAL_DELAY_MS);
     };
   }
 
@@ -58,9 +62,9 @@ export class VideoDemandReporter {
   }
 
   /** Changes made in one render are sent together. */
-  private scheduleReport(): void {
+  private scheduleReport(delayMs: number = 0): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.sendReport(), 0);
+    this.timer = setTimeout(() => this.sendReport(), delayMs);
   }
 
   private listAllocations(): VideoAllocation[] {

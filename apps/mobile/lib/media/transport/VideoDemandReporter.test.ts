@@ -1,0 +1,39 @@
+import { buildMeetingState, buildParticipant } from '../../../../../test/support/builders';
+import { VideoDemandReporter } from './VideoDemandReporter';
+
+const TILE = { participantId: 'b', size: 200, isSpeaker: false, hasWeakLink: false };
+
+let reporter, reportedIds, unregisterTile;
+
+jest.useFakeTimers();
+
+beforeEach(() => {
+  const participants = ['a', 'b'].map((id) => buildParticipant({ id, videoOn: true }));
+  const sendRequest = async (_name, { cameras }) =>
+    reportedIds.push(cameras.map(({ participantId }) => participantId));
+  reportedIds = [];
+  reporter = new VideoDemandReporter({
+    getState: () => buildMeetingState({ participants }),
+    socket: { connectionId: 1, sendRequest },
+  });
+  unregisterTile = reporter.registerTile(TILE);
+  jest.advanceTimersByTime(0);
+});
+
+it('keeps a camera whose tile moves to another view', () => {
+  unregisterTile();
+  jest.advanceTimersByTime(200);
+
+  reporter.registerTile({ ...TILE });
+  jest.runAllTimers();
+
+  expect(reportedIds).toEqual([['b']]);
+});
+
+it('drops a camera that no view shows for half a second', () => {
+  unregisterTile();
+
+  jest.advanceTimersByTime(500);
+
+  expect(reportedIds).toEqual([['b'], []]);
+});
