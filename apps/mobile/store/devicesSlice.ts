@@ -8,6 +8,7 @@ interface DevicesState {
   /** What the user has turned on. After Pre-join, only their own tap sets one of these to `true`. */
   enabled: Record<DeviceKind, boolean>;
   permissions: Record<DeviceKind, 'unknown' | 'granted' | 'denied'>;
+  isPermissionBannerDismissed: boolean;
   cameraFacing: CameraFacing;
   audioRoutes: AudioRoutes;
   /** The app is in the background, or the phone is locked. */
@@ -21,6 +22,7 @@ interface DevicesState {
 const initialState: DevicesState = {
   enabled: { microphone: false, camera: false },
   permissions: { microphone: 'unknown', camera: 'unknown' },
+  isPermissionBannerDismissed: false,
   cameraFacing: 'front',
   audioRoutes: { available: ['speaker'], selected: 'speaker' },
   isAppHidden: false,
@@ -37,6 +39,12 @@ const devicesSlice = createSlice({
     },
     permissionChecked(state, { payload }: PayloadAction<{ device: DeviceKind; isGranted: boolean }>) {
       state.permissions[payload.device] = payload.isGranted ? 'granted' : 'denied';
+    },
+    permissionBannerDismissed(state) {
+      state.isPermissionBannerDismissed = true;
+    },
+    permissionRequestDenied(state) {
+      state.isPermissionBannerDismissed = false;
     },
     cameraSwitched(state) {
       state.cameraFacing = state.cameraFacing === 'front' ? 'back' : 'front';
@@ -74,6 +82,8 @@ export function selectLiveDevices({
 export const {
   deviceToggled,
   permissionChecked,
+  permissionBannerDismissed,
+  permissionRequestDenied,
   cameraSwitched,
   audioRoutesChanged,
   appVisibilityChanged,

@@ -23,7 +23,7 @@ export function CallBanners(): ReactElement {
       <ShareBanner />
       <ArrivalBanner />
       <BreakoutBanner />
-      <PermissionBanner />
+      <PermissionBanner isDismissible />
     </ScrollView>
   );
 }

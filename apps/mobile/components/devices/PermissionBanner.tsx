@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
+import { useDispatch } from 'react-redux';
 import { Banner } from '@/components/ui';
 import { useAdapters } from '@/context/ServicesContext';
 import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import { DEVICE_KINDS } from '@/lib/media/adapters';
 import { showErrorToast } from '@/lib/toasts';
+import { permissionBannerDismissed } from '@/store/devicesSlice';
 
-export function PermissionBanner(): ReactElement | null {
+export function PermissionBanner({ isDismissible }: { isDismissible?: boolean }): ReactElement | null {
+  const dispatch = useDispatch();
   const { openSystemSettings } = useAdapters();
   const permissions = useAppSelector((state) => state.devices.permissions);
   const [firstDenied, secondDenied] = DEVICE_KINDS.filter((device) => permissions[device] === 'denied');
-  if (!firstDenied) {
+  const isDismissed = useAppSelector((state) => state.devices.isPermissionBannerDismissed);
+  if (!firstDenied || isDismissed) {
     return null;
   }
   return (
@@ -22,6 +26,7 @@ export function PermissionBanner(): ReactElement | null {
         label: t('devices.openSettings'),
         onPress: () => void openSystemSettings().catch(showErrorToast),
       }}
+      onDismiss={isDismissible ? () => dispatch(permissionBannerDismissed()) : undefined}
     />
   );
 }

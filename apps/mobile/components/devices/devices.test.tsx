@@ -136,6 +136,24 @@ describe('a moderator’s mute', () => {
   });
 });
 
+describe('the banner of a denied camera, when closed in a call', () => {
+  beforeEach(async () => {
+    app.adapters.media.requestPermission.mockImplementation(async (device) => device !== 'camera');
+    await app.joinMeeting();
+    await pressButton('Close');
+  });
+
+  it('disappears', () => {
+    expect(screen.queryByText('Open settings')).not.toBeOnTheScreen();
+  });
+
+  it('returns when the user tries to turn the camera on', async () => {
+    await pressButton('Turn camera on');
+
+    expect(await screen.findByText('Open settings')).toBeOnTheScreen();
+  });
+});
+
 describe('on Pre-join', () => {
   it('shows no further permission prompt after Back', async () => {
     let answerPrompt;

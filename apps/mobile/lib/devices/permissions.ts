@@ -1,4 +1,4 @@
-import { deviceToggled, permissionChecked } from '@/store/devicesSlice';
+import { deviceToggled, permissionChecked, permissionRequestDenied } from '@/store/devicesSlice';
 import { DEVICE_KINDS, type DeviceKind } from '../media/adapters';
 import type { AppServices } from '../services';
 
@@ -9,6 +9,9 @@ export async function enableDevice({ adapters, store }: AppServices, device: Dev
     (await adapters.media.requestPermission(device));
   store.dispatch(permissionChecked({ device, isGranted }));
   store.dispatch(deviceToggled({ device, isEnabled: isGranted }));
+  if (!isGranted) {
+    store.dispatch(permissionRequestDenied());
+  }
 }
 
 /** One after the other, because Android shows one permission prompt at a time. */
