@@ -1,6 +1,6 @@
 import { continueDrag, getCenter, startMemberDrag } from '../browser/gestures';
 import { openBreakoutRooms } from '../support/breakouts';
-import { joinAsGuest } from '../support/scenarios';
+import { joinAsGuest, joinGuests } from '../support/scenarios';
 import { captureScreen, test } from './fixtures';
 import { joinSampleGuests, SAMPLE_DATA, scheduleSampleMeeting, startSampleMeeting } from './sampleData';
 
@@ -19,10 +19,18 @@ test('the Breakouts panel, from empty to closing', async ({ openApp, server, lan
   await app.getButton('breakouts.open').waitFor();
   await captureScreen(app, 'breakouts-draft');
 
-  await startMemberDrag(app.page, otherNames[0]);
-  await continueDrag(app.page, await getCenter(app.page.getByRole('group').nth(1)));
-  await captureScreen(app, 'breakouts-dragging', ['phone']);
-  await app.page.mouse.up();
+  await captureScreen(app, 'breakouts-dragging', {
+    async enterState() {
+      const secondRoom = app.page.getByRole('group').nth(1);
+      await startMemberDrag(app.page, otherNames[0]);
+      await secondRoom.evaluate((card) => card.scrollIntoView({ block: 'nearest' }));
+      await continueDrag(app.page, await getCenter(secondRoom));
+    },
+    async exitState() {
+      await app.page.mouse.move(1, 1);
+      await app.page.mouse.up();
+    },
+  });
 
   await app.page.getByRole('button', { name: otherNames[1] }).click();
   await captureScreen(app, 'breakouts-move');
@@ -41,6 +49,21 @@ test('the Breakouts panel, from empty to closing', async ({ openApp, server, lan
   await app.tapDialogButton('breakouts.close');
   await app.page.getByRole('timer').waitFor();
   await captureScreen(app, 'breakouts-closing');
+});
+
+test('the Breakouts panel with 100 participants', async ({ openApp, server, language }) => {
+  const { account, meeting } = await scheduleSampleMeeting(server, language);
+  const app = await openApp({ account });
+  await app.startCall();
+  await joinSampleGuests(server, language, meeting, 0, 11);
+  await joinGuests(server, meeting, 88);
+  await app.tapToolbarButton('call.more');
+  await app.getButton('breakouts.title').click();
+  await app.getButton('breakouts.create').click();
+
+  await captureScreen(app, 'breakouts-100', {
+    enterState: () => app.getText('breakouts.moveHint').evaluate((hint) => hint.scrollIntoView()),
+  });
 });
 
 test("a guest's breakout banners", async ({ openApp, server, language }) => {

@@ -1,3 +1,4 @@
+import { scrollUntilVisible } from '../browser/gestures';
 import { sendChat } from '../support/chat';
 import { flushEvents, joinAsGuest } from '../support/scenarios';
 import { captureScreen, expect, test } from './fixtures';
@@ -25,6 +26,11 @@ async function submitMessage(app, text) {
   await app.getButton('chat.send').click();
 }
 
+async function scrollToFirstMessage({ page, translate }) {
+  await page.getByRole('region', { name: translate('chat.title') }).hover();
+  await scrollUntilVisible(page.getByText(/^1\. /), -1500);
+}
+
 test('Chat', async ({ openApp, server, language }) => {
   const { guestName, longestName } = SAMPLE_DATA[language];
   const texts = SAMPLE_TEXTS[language];
@@ -44,7 +50,7 @@ test('Chat', async ({ openApp, server, language }) => {
   await captureScreen(app, 'chat');
 
   await app.getButton('chat.sendTo', { name: app.translate('chat.everyone') }).click();
-  await captureScreen(app, 'chat-recipient', ['phone', 'smallPhone']);
+  await captureScreen(app, 'chat-recipient');
   await app.page.getByRole('radio', { name: longestName }).click();
   await submitMessage(app, texts.privateAnswer);
   await app.getField('chat.message').fill(texts.answer.repeat(45));
@@ -83,10 +89,5 @@ test('Chat with a long history', async ({ openApp, server, language }) => {
   await captureScreen(app, 'chat-unread');
 
   await app.tapToolbarButton('chat.title');
-  await app.page.getByText(/^66\. /).hover();
-  await expect(async () => {
-    await app.page.mouse.wheel(0, -1500);
-    await expect(app.page.getByText(/^1\. /)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [100], timeout: 30_000 });
-  await captureScreen(app, 'chat-history', ['phone', 'smallPhone']);
+  await captureScreen(app, 'chat-history', { enterState: () => scrollToFirstMessage(app) });
 });

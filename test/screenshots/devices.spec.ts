@@ -16,9 +16,12 @@ test('backgrounds and the speaker test on Pre-join', async ({ openApp, server, l
   await getBackgroundOption(app, 'backgrounds.office').click();
   await captureScreen(app, 'prejoin-background');
   await getBackgroundOption(app, 'backgrounds.blur').click();
-  await app.getButton('devices.testSpeaker').click();
-  await expect(app.getButton('devices.testingSpeaker')).toBeVisible();
-  await captureScreen(app, 'prejoin-blur-speaker-test', ['phone']);
+  await captureScreen(app, 'prejoin-blur-speaker-test', {
+    async enterState() {
+      await app.getButton('devices.testSpeaker').click();
+      await expect(app.getButton('devices.testingSpeaker')).toBeVisible();
+    },
+  });
   await app.getButton('devices.switchCamera').click();
   await app.getSwitch('devices.originalAudio').click();
   await captureScreen(app, 'prejoin-rear-camera');
@@ -56,7 +59,10 @@ test('the audio output, a phone call and the background in a call', async ({ ope
   await expect(app.getButton('backgrounds.remove')).toBeVisible();
   // The image's file is lost, so choosing it again fails.
   await app.page.evaluate(() => localStorage.clear());
-  await getBackgroundOption(app, 'backgrounds.upload', { number: 1 }).click();
-  await expect(app.getText('backgrounds.failed')).toBeVisible();
-  await captureScreen(app, 'call-background-failed', ['phone']);
+  await captureScreen(app, 'call-background-failed', {
+    async enterState() {
+      await getBackgroundOption(app, 'backgrounds.upload', { number: 1 }).click();
+      await expect(app.getText('backgrounds.failed')).toBeVisible();
+    },
+  });
 });

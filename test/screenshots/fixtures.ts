@@ -20,6 +20,9 @@ const ACCESSIBILITY_RULES = [
   'role-img-alt',
 ];
 
+// One size for each arrangement of the controls.
+const ACCESSIBILITY_SIZE_NAMES = ['phone', 'landscapePhone', 'tablet'];
+
 /** Where each size goes in the overview image. */
 const OVERVIEW_FRAMES = {
   phone: { left: 10, top: 10, width: 390 },
@@ -42,27 +45,30 @@ async function checkAccessibility(page: Page, name) {
 
 /**
  * Saves the page at every size under `.output/screenshots/LANGUAGE`, with an overview of all sizes as
- * `.output/screenshots/NAME.LANGUAGE.png`, and checks its labels and contrast.
+ * `.output/screenshots/NAME.LANGUAGE.png`, and checks its labels and contrast. A state that does not
+ * outlast a change of size, such as a drag, is entered and exited at each size.
  */
-export async function captureScreen(
-  { page }: { page: Page },
-  name,
-  sizeNames = Object.keys(OVERVIEW_FRAMES),
-) {
+export async function captureScreen({ page }: { page: Page }, name, { enterState, exitState } = {}) {
   const language = test.info().project.name;
   const directory = `${OUTPUT_DIRECTORY}/screenshots`;
   const originalSize = page.viewportSize();
   const layers = [];
   await mkdir(`${directory}/${language}`, { recursive: true });
-  for (const sizeName of sizeNames) {
+  for (const [sizeName, { left, top, width }] of Object.entries(OVERVIEW_FRAMES)) {
     await page.setViewportSize(VIEWPORTS[sizeName]);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    if (enterState) {
+      await enterState();
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+    }
     const screenshot = await page.screenshot();
+    if (ACCESSIBILITY_SIZE_NAMES.includes(sizeName)) {
+      await checkAccessibility(page, `${name}.${sizeName}`);
+    }
+    await exitState?.();
     await writeFile(`${directory}/${language}/${name}.${sizeName}.png`, screenshot);
-    const { left, top, width } = OVERVIEW_FRAMES[sizeName];
     layers.push({ left, top, input: await sharp(screenshot).resize(width).toBuffer() });
   }
-  await checkAccessibility(page, name);
   await page.setViewportSize(originalSize);
   await sharp({ create: { width: 2000, height: 864, channels: 3, background: '#9CA3AF' } })
     .composite(layers)

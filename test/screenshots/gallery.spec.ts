@@ -30,11 +30,13 @@ test("a host's pins, spotlight and edit-layout mode", async ({ openApp, server, 
 
   await app.tapToolbarButton('call.more');
   await app.getButton('layout.edit').click();
-  const cell = app.getButton('layout.position', { name: otherNames[2], position: 4 });
-  await cell.hover();
-  await startDrag(app.page, await getCenter(cell), { x: 150, y: 360 });
-  await captureScreen(app, 'layout-dragging', ['phone']);
-  await app.page.mouse.up();
+  await captureScreen(app, 'layout-dragging', {
+    async enterState() {
+      const tiles = app.page.getByRole('figure', { includeHidden: true });
+      await startDrag(app.page, await getCenter(tiles.nth(3)), await getCenter(tiles.first()));
+    },
+    exitState: () => app.page.mouse.up(),
+  });
   await captureScreen(app, 'layout-editor');
 
   await app.getButton('layout.deploy').click();

@@ -41,11 +41,15 @@ export function BackgroundOption({ label, ...choice }: BackgroundOptionProps): R
           </AppText>
         </>
       ) : (
-        <Image
-          source={getImageSource(choice.imageUri, backgroundStorage)}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          {/* Shows while the image loads, and if its file is lost. */}
+          <Icon name="image" size={18} />
+          <Image
+            source={getImageSource(choice.imageUri, backgroundStorage)}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        </>
       )}
       {isSelected && (
         <View style={styles.selection}>

@@ -2,7 +2,7 @@ import type { ChatMessage } from '@xinglin/protocol';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button, Column } from '@/components/ui';
+import { Column, IconButton } from '@/components/ui';
 import { useChatHistory, useLoadOlderMessages } from '@/hooks/queries/chat';
 import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
@@ -82,8 +82,7 @@ export function MessageList(): ReactElement {
         }
       />
       {isScrolledBack && (
-        <Button
-          size="small"
+        <IconButton
           variant="outline"
           icon="chevrons-down"
           label={t('chat.showLatest')}
@@ -101,7 +100,7 @@ const styles = StyleSheet.create({
   latestButton: {
     position: 'absolute',
     bottom: spacing.small,
-    alignSelf: 'center',
+    right: spacing.gutter,
     boxShadow: shadows.raised,
   },
 });
