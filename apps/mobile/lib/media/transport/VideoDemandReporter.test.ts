@@ -8,7 +8,7 @@ let reporter, reportedIds, unregisterTile;
 jest.useFakeTimers();
 
 beforeEach(() => {
-  const participants = ['a', 'b'].map((id) => buildParticipant({ id, videoOn: true }));
+  const participants = ['a', 'b', 'c'].map((id) => buildParticipant({ id, videoOn: true }));
   const sendRequest = async (_name, { cameras }) =>
     reportedIds.push(cameras.map(({ participantId }) => participantId));
   reportedIds = [];
@@ -23,6 +23,7 @@ beforeEach(() => {
 it('keeps a camera whose tile moves to another view', () => {
   unregisterTile();
   jest.advanceTimersByTime(200);
+  reporter.refreshReport();
 
   reporter.registerTile({ ...TILE });
   jest.runAllTimers();
@@ -33,7 +34,16 @@ it('keeps a camera whose tile moves to another view', () => {
 it('drops a camera that no view shows for half a second', () => {
   unregisterTile();
 
-  jest.advanceTimersByTime(500);
+  jest.advanceTimersByTime(501);
 
   expect(reportedIds).toEqual([['b'], []]);
+});
+
+it('drops a camera at once when another tile replaces it', () => {
+  unregisterTile();
+
+  reporter.registerTile({ ...TILE, participantId: 'c' });
+  jest.advanceTimersByTime(0);
+
+  expect(reportedIds).toEqual([['b'], ['c']]);
 });

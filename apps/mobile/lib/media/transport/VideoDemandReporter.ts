@@ -25,6 +25,9 @@ function selectReceivedContent(state: MeetingState): SharedContent {
 /** Tells the server which video to send: what is on screen, as far as the downlink carries it. */
 export class VideoDemandReporter {
   private readonly tiles = new Set<VisibleTile>();
+  /** These stay requested until another tile is registered or the delay has passed. */
+  private hiddenTiles: VisibleTile[] = [];
+  private removalTimer: ReturnType<typeof setTimeout> | undefined;
   private downlink = INITIAL_DOWNLINK_STATE;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private lastReport: string | undefined;
@@ -37,10 +40,11 @@ export class VideoDemandReporter {
 
   registerTile(tile: VisibleTile): Unsubscribe {
     this.tiles.add(tile);
-    this.scheduleReport();
+    this.deleteHiddenTiles();
     return () => {
       this.tiles.delete(tile);
-      this.scheduleReport(TILE_REMOVAL_DELAY_MS);
+      this.hiddenTiles.push(tile);
+      this.removalTimer ??= setTimeout(() => this.deleteHiddenTiles(), TILE_REMOVAL_DELAY_MS);
     };
   }
 
@@ -61,15 +65,24 @@ export class VideoDemandReporter {
     }
   }
 
+  private deleteHiddenTiles(): void {
+    clearTimeout(this.removalTimer);
+    this.removalTimer = undefined;
+    this.hiddenTiles = [];
+    this.scheduleReport();
+  }
+
   /** Changes made in one render are sent together. */
-  private scheduleReport(delayMs: number = 0): void {
+  private scheduleReport(): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.sendReport(), delayMs);
+    this.timer = setTimeout(() => this.sendReport(), 0);
   }
 
   private listAllocations(): VideoAllocation[] {
     const state = this.channel.getState();
-    const tiles = [...this.tiles].filter((tile) => selectParticipant(state, tile.participantId)?.videoOn);
+    const tiles = [...this.tiles, ...this.hiddenTiles].filter(
+      (tile) => selectParticipant(state, tile.participantId)?.videoOn,
+    );
     return listAllocations(tiles, selectReceivedContent(state));
   }
 
