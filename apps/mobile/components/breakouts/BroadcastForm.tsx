@@ -14,18 +14,20 @@ export function BroadcastForm(): ReactElement {
   const dispatch = useDispatch();
   const draft = useAppSelector(({ call }) => call.broadcastDraft);
   const broadcast = useCommand('breakout.broadcast');
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: yupResolver(breakoutCommandSchemas['breakout.broadcast']),
-    defaultValues: { text: draft },
+    values: { text: draft },
   });
 
   function clearForm(): void {
-    reset({ text: '' });
     dispatch(broadcastDraftChanged(''));
     Keyboard.dismiss();
   }
 
-  const submitForm = handleSubmit((payload) => broadcast.mutate(payload, { onSuccess: clearForm }));
+  // The callbacks of `mutate` do not run once the panel has closed. `useCommand` shows a failure.
+  const submitForm = handleSubmit((payload) =>
+    broadcast.mutateAsync(payload).then(clearForm, () => undefined),
+  );
   return (
     <Card gap="medium">
       <TextField

@@ -18,18 +18,30 @@ interface MemberChipProps {
   onPress: () => void;
 }
 
+function MemberText({ member }: { member: RoomMember }): ReactElement {
+  return (
+    <>
+      <AppText variant="label" color="primaryText" numberOfLines={1}>
+        {member.name}
+      </AppText>
+      {member.isAbsent && (
+        <AppText variant="caption" style={styles.status}>
+          {t('breakouts.absent')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
 /** The handle drags at once and the name after a long press, so that a swipe over names scrolls the list. */
 export function MemberChip({ member, drag, canMove, onPress }: MemberChipProps): ReactElement {
   const { createGesture, cancelDrag, hasDragged } = drag;
   const isDragged = drag.draggedItem?.id === member.id;
   const gesture = Gesture.Race(
     createGesture(() => member.id)
-      .enabled(canMove)
       .hitSlop({ left: 0, width: sizes.touchTarget })
       .minDistance(HANDLE_DRAG_DISTANCE),
-    createGesture(() => member.id)
-      .enabled(canMove)
-      .activateAfterLongPress(LONG_PRESS_MS),
+    createGesture(() => member.id).activateAfterLongPress(LONG_PRESS_MS),
   );
   // The gesture reports no end if the chip unmounts, as when the member leaves during the drag.
   useEffect(() => (isDragged ? cancelDrag : undefined), [isDragged, cancelDrag]);
@@ -40,25 +52,25 @@ export function MemberChip({ member, drag, canMove, onPress }: MemberChipProps):
     }
   }
 
+  const chipStyle = [styles.chip, member.isAbsent && styles.absentChip];
+  if (!canMove) {
+    return (
+      <View style={[styles.frame, chipStyle]}>
+        <MemberText member={member} />
+      </View>
+    );
+  }
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[styles.frame, isDragged && styles.dragged]}>
         <Touchable
           label={member.isAbsent ? `${member.name}, ${t('breakouts.absent')}` : member.name}
           accessibilityHint={t('breakouts.moveTitle', { name: member.name })}
-          disabled={!canMove}
-          style={[styles.chip, member.isAbsent && styles.absentChip]}
+          style={chipStyle}
           onPress={handlePress}
         >
           <Icon name="menu" size={16} color="primaryText" />
-          <AppText variant="label" color="primaryText" numberOfLines={1}>
-            {member.name}
-          </AppText>
-          {member.isAbsent && (
-            <AppText variant="caption" style={styles.status}>
-              {t('breakouts.absent')}
-            </AppText>
-          )}
+          <MemberText member={member} />
         </Touchable>
       </View>
     </GestureDetector>
@@ -72,6 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.medium,
     borderWidth: 1,
     borderRadius: radii.round,

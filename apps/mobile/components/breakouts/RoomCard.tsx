@@ -32,7 +32,7 @@ function RoomHeading({ group, isOpen }: { group: RoomGroup; isOpen: boolean }): 
   return (
     <Row gap="medium" justify="space-between" style={canVisit && styles.controlRow}>
       <AppText variant="row">{title}</AppText>
-      <Row gap="tiny" isFlexible={canVisit}>
+      <Row gap="tiny" isFlexible={isOpen}>
         <Icon name="users" size={14} color="body" label={t('participants.title')} />
         <AppText variant="caption" isTabular>
           {members.length}
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  unassigned: { borderColor: colors.inputBorder },
+  unassigned: { borderColor: colors.switchOff },
   dropTarget: { borderColor: colors.primary, backgroundColor: colors.cardBorder },
   controlRow: { minHeight: sizes.touchTarget },
   members: { flexWrap: 'wrap', alignContent: 'center' },

@@ -120,12 +120,12 @@ describe('the Breakouts panel', () => {
     expect(await screen.findByLabelText('Broadcast message')).toHaveDisplayValue('Five minutes');
   });
 
-  it('clears a broadcast that is sent after rotation', async () => {
+  it('clears a broadcast that is acknowledged after rotation', async () => {
     await openPanel(buildBreakout('open'));
     await fillField('Broadcast message', 'Five minutes');
-    act(() => setWindowSize(844, 390));
 
     await pressButton('Send to all rooms');
+    act(() => setWindowSize(844, 390));
 
     await waitFor(() => expect(screen.getByLabelText('Broadcast message')).toHaveDisplayValue(''));
   });

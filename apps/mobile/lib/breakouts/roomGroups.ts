@@ -4,7 +4,7 @@ import { t } from '../i18n';
 import { formatParticipantName } from '../participants/roster';
 import { formatRoomName } from './roomName';
 
-// Fills its last line whether one, two, three or four names fit across.
+// A multiple of the usual counts of names in a line, so that a cell seldom ends in a short line.
 const MEMBERS_PER_CELL = 12;
 
 export interface RoomMember {
