@@ -43,7 +43,9 @@ test('the Breakouts panel, from empty to closing', async ({ openApp, server, lan
   }
   await captureScreen(app, 'breakouts-open');
 
-  await app.getButton('breakouts.sendBroadcast').click();
+  await captureScreen(app, 'breakouts-broadcast-empty', {
+    enterState: () => app.getButton('breakouts.sendBroadcast').click(),
+  });
   await app.getButton('breakouts.close').click();
   await captureScreen(app, 'breakouts-close');
   await app.tapDialogButton('breakouts.close');

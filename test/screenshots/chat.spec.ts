@@ -35,7 +35,7 @@ test('Chat', async ({ openApp, server, language }) => {
   const { guestName, longestName } = SAMPLE_DATA[language];
   const texts = SAMPLE_TEXTS[language];
   const { meeting, host } = await startSampleMeeting(server, language);
-  const [colleague] = await joinSampleGuests(server, language, meeting, 0, 3);
+  const [colleague, ...others] = await joinSampleGuests(server, language, meeting, 0, 3);
   const departing = await joinAsGuest(server, meeting, { name: longestName });
   const app = await openApp();
   await app.joinCall(meeting, guestName);
@@ -63,7 +63,7 @@ test('Chat', async ({ openApp, server, language }) => {
 
   await app.page.context().setOffline(true);
   await server.start();
-  await departing.connect();
+  await Promise.all([host, colleague, ...others, departing].map((participant) => participant.connect()));
   await departing.sendCommand('meeting.leave', {});
   await app.page.context().setOffline(false);
   await expect(

@@ -21,6 +21,7 @@ test('backgrounds and the speaker test on Pre-join', async ({ openApp, server, l
       await app.getButton('devices.testSpeaker').click();
       await expect(app.getButton('devices.testingSpeaker')).toBeVisible();
     },
+    exitState: () => app.getButton('devices.testSpeaker').waitFor(),
   });
   await app.getButton('devices.switchCamera').click();
   await app.getSwitch('devices.originalAudio').click();

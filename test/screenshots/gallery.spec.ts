@@ -42,9 +42,11 @@ test("a host's pins, spotlight and edit-layout mode", async ({ openApp, server, 
   await app.getButton('layout.deploy').click();
   await app.tapToolbarButton('call.more');
   await app.getButton('hostControls.title').click();
-  await app.getButton('layout.clearSpotlight').scrollIntoViewIfNeeded();
   await app.getText('layout.deployed').waitFor({ state: 'hidden' });
-  await captureScreen(app, 'layout-deployed');
+  await captureScreen(app, 'layout-deployed', {
+    enterState: () =>
+      app.getButton('layout.release').evaluate((row) => row.scrollIntoView({ block: 'center' })),
+  });
 });
 
 test("a guest's own order, and 100 participants", async ({ openApp, server, language }) => {

@@ -14,11 +14,13 @@ test('signing in', async ({ openApp }) => {
   const popupOpened = app.page.waitForEvent('popup');
   await app.getButton('account.signInContinue').click();
   const page = await popupOpened;
+  await page.locator('#email').waitFor();
+  await captureScreen({ page }, 'server-sign-in');
   await page.locator('#email').fill('chen.wei@hospital.example');
   await page.locator('#password').fill('incorrect');
   await page.getByRole('button').click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen({ page }, 'server-sign-in');
+  await captureScreen({ page }, 'server-sign-in-refused');
 });
 
 test('a host with meetings', async ({ openApp, server, language }) => {

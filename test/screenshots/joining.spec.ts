@@ -16,8 +16,14 @@ test('Home, Settings and Join as a guest', async ({ openApp, language }) => {
   await expect(app.getText('errors.meeting_not_found')).toBeVisible();
   await captureScreen(app, 'join-not-found');
   await app.page.context().setOffline(true);
-  await app.getButton('join.submit').click();
-  await captureScreen(app, 'join-offline');
+  await captureScreen(app, 'join-offline', {
+    async enterState() {
+      await app.getField('join.number').clear();
+      await app.getField('join.number').fill('1234567890');
+      await expect(app.getButton('common.retry')).toBeHidden();
+      await app.getButton('join.submit').click();
+    },
+  });
 });
 
 test('Pre-join and Waiting', async ({ openApp, server, language }) => {

@@ -38,6 +38,7 @@ test('Participants, for the host', async ({ openApp, server, language }) => {
 
   await app.getField('participants.search').fill('Qian');
   await captureScreen(app, 'participants-no-match');
+  await app.getField('participants.search').clear();
   await app.getButton('participants.muteAll').click();
   await captureScreen(app, 'mute-all');
 });

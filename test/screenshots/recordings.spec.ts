@@ -75,7 +75,9 @@ test('the player', async ({ openApp, server, language }) => {
 
   await app.page.unrouteAll();
   await app.getButton('common.retry').click();
-  await captureScreen(app, 'recording-player');
+  await captureScreen(app, 'recording-player', {
+    enterState: () => app.page.locator('video').evaluate((video) => video.pause()),
+  });
 
   await app.page.route('**/video.mp4?*', () => {});
   await app.getButton('recordings.share').click();
@@ -92,6 +94,7 @@ test('recording a call', async ({ openApp, server, language }) => {
   await app.getButton('join.enter').click();
   await app.tapToolbarButton('call.more');
   await app.getButton('hostControls.title').click();
+  await expect(app.getText('recordings.notice')).toBeHidden();
   await captureScreen(app, 'recording-controls');
   await app.getButton('recordings.stop').click();
   await captureScreen(app, 'recording-stop');

@@ -18,9 +18,12 @@ const APPEARANCES: Record<DeviceKind, Record<'on' | 'off', { icon: IconName; lab
     off: { icon: 'video-off', labelKey: 'devices.turnCameraOn' },
   },
 };
+const PAUSED_APPEARANCE = { icon: 'mic-off', labelKey: 'devices.stayMuted' } as const;
 
 interface DeviceToggle {
   isEnabled: boolean;
+  /** Turned on, but silent until a phone call ends. */
+  isPaused: boolean;
   icon: IconName;
   label: string;
   onPress: () => void;
@@ -29,7 +32,9 @@ interface DeviceToggle {
 export function useDeviceToggle(device: DeviceKind): DeviceToggle {
   const services = useServices();
   const isEnabled = useAppSelector((state) => state.devices.enabled[device]);
-  const { icon, labelKey } = APPEARANCES[device][isEnabled ? 'on' : 'off'];
+  const isInterrupted = useAppSelector((state) => state.devices.isInterrupted);
+  const isPaused = isEnabled && isInterrupted && device === 'microphone';
+  const { icon, labelKey } = isPaused ? PAUSED_APPEARANCE : APPEARANCES[device][isEnabled ? 'on' : 'off'];
 
   function toggleDevice(): void {
     playHaptic('controlToggled');
@@ -40,5 +45,5 @@ export function useDeviceToggle(device: DeviceKind): DeviceToggle {
     }
   }
 
-  return { isEnabled, icon, label: t(labelKey), onPress: toggleDevice };
+  return { isEnabled, isPaused, icon, label: t(labelKey), onPress: toggleDevice };
 }

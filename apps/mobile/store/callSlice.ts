@@ -37,6 +37,10 @@ const callSlice = createSlice({
     panelClosed(state) {
       return { ...state, ...INITIAL_PANEL_STATE };
     },
+    panelBackPressed(state) {
+      const openPanel = state.isRecipientPickerOpen ? state.openPanel : null;
+      return { ...state, ...INITIAL_PANEL_STATE, openPanel };
+    },
     nameQueryChanged(state, action: PayloadAction<string>) {
       state.nameQuery = action.payload;
     },
@@ -60,6 +64,7 @@ const callSlice = createSlice({
 export const {
   panelOpened,
   panelClosed,
+  panelBackPressed,
   nameQueryChanged,
   recipientPickerToggled,
   broadcastDraftChanged,

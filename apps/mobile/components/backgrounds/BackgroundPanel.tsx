@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PanelBody } from '@/components/call/PanelBody';
 import { PreviewFrame } from '@/components/devices/PreviewFrame';
 import { SessionPreview } from '@/components/devices/SessionPreview';
@@ -7,14 +7,20 @@ import { useFormFactor } from '@/hooks/useFormFactor';
 import { t } from '@/lib/i18n';
 import { BackgroundPicker } from './BackgroundPicker';
 
+const PREVIEW_HEIGHT_RATIO = 0.21;
+const MAX_PREVIEW_HEIGHT = 200;
+
 export function BackgroundPanel(): ReactElement {
   const { isShort } = useFormFactor();
+  const previewHeight = Math.min(useWindowDimensions().height * PREVIEW_HEIGHT_RATIO, MAX_PREVIEW_HEIGHT);
   return (
     <PanelBody>
-      {!isShort && <PreviewFrame style={styles.preview} video={<SessionPreview />} />}
+      {!isShort && (
+        <PreviewFrame style={[styles.preview, { height: previewHeight }]} video={<SessionPreview />} />
+      )}
       <BackgroundPicker title={t('backgrounds.choose')} layout="grid" />
     </PanelBody>
   );
 }
 
-const styles = StyleSheet.create({ preview: { height: 210 } });
+const styles = StyleSheet.create({ preview: { alignSelf: 'center', aspectRatio: 3 / 2 } });

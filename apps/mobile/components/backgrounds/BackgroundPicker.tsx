@@ -36,6 +36,7 @@ export function BackgroundPicker({ title, layout }: BackgroundPickerProps): Reac
   const uploadUris = useAppSelector((state) => state.preferences.uploadedBackgroundUris);
   const { kind, imageUri } = useAppSelector(selectBackground);
   const isAllowed = useAppSelector((state) => allowsBackground(state.devices.cameraFacing));
+  const isCameraOn = useAppSelector((state) => state.devices.enabled.camera);
   const cellStyle = layout === 'row' ? styles.rowCell : styles.gridCell;
   const cells = listOptions(uploadUris).map((option) => (
     <View key={option.imageUri ?? option.kind} style={cellStyle}>
@@ -60,7 +61,7 @@ export function BackgroundPicker({ title, layout }: BackgroundPickerProps): Reac
           <AddImageButton />
         </View>
       </Row>
-      {kind !== 'none' && !isAllowed && (
+      {kind !== 'none' && isCameraOn && !isAllowed && (
         <AppText variant="caption">{t('backgrounds.rearCameraNote')}</AppText>
       )}
     </Column>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +14,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
 import { t } from '@/lib/i18n';
 import { colors, radii, shadows, sizes, spacing } from '@/lib/theme';
-import { panelClosed } from '@/store/callSlice';
+import { panelBackPressed, panelClosed } from '@/store/callSlice';
 import { PANELS, type PanelDefinition } from './panels';
 
 /** The open panel, if it belongs at `placement`. A tablet or a phone held sideways has it beside the stage. */
@@ -31,7 +32,7 @@ function Panel({ titleKey, Content }: PanelDefinition): ReactElement {
   const dispatch = useDispatch();
   const closePanel = (): void => void dispatch(panelClosed());
   const isKeyboardCompact = useIsKeyboardCompact();
-  useBackButton(closePanel);
+  useBackButton(() => dispatch(panelBackPressed()));
   return (
     <Column role="region" aria-label={t(titleKey)} style={styles.panel} onAccessibilityEscape={closePanel}>
       {!isKeyboardCompact && (
@@ -47,20 +48,25 @@ function Panel({ titleKey, Content }: PanelDefinition): ReactElement {
   );
 }
 
-export function SidePanelHost(): ReactElement | null {
+/** Not a `Pressable`, through which Android would pass the touch to the stage's gestures, such as the pen. */
+function PopoverBackdrop(): ReactElement {
   const dispatch = useDispatch();
+  const gesture = Gesture.Tap()
+    .runOnJS(true)
+    .onEnd(() => dispatch(panelClosed()));
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+}
+
+export function SidePanelHost(): ReactElement | null {
   const panel = useOpenPanel('side');
   return (
     panel && (
       <>
-        {panel.isPopover && (
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-            onPress={() => dispatch(panelClosed())}
-          />
-        )}
+        {panel.isPopover && <PopoverBackdrop />}
         <KeyboardAvoidingView
           automaticOffset
           behavior="padding"
@@ -115,5 +121,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
     backgroundColor: colors.page,
   },
-  popover: { position: 'absolute', right: 0, bottom: 0, maxHeight: '97%', boxShadow: shadows.floating },
+  popover: { position: 'absolute', right: 0, bottom: 0, maxHeight: '100%', boxShadow: shadows.floating },
 });

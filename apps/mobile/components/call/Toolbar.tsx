@@ -7,26 +7,27 @@ import { ReactionsButton } from '@/components/reactions/ReactionsButton';
 import { ShareButton } from '@/components/share/ShareButton';
 import { Row } from '@/components/ui';
 import { useDeviceToggle } from '@/hooks/useDeviceToggle';
-import { useFormFactor } from '@/hooks/useFormFactor';
-import { useIsFullScreen } from '@/hooks/useIsFullScreen';
+import { useIsToolbarHidden } from '@/hooks/useIsFullScreen';
 import { t } from '@/lib/i18n';
 import type { DeviceKind } from '@/lib/media/adapters';
 import { colors, spacing } from '@/lib/theme';
 import { PanelButton, ToolbarButton } from './ToolbarButton';
 
 function DeviceButton({ device, caption }: { device: DeviceKind; caption?: string }): ReactElement {
-  const { isEnabled, ...toggle } = useDeviceToggle(device);
+  const { isEnabled, isPaused, ...toggle } = useDeviceToggle(device);
   return (
-    <ToolbarButton {...toggle} caption={caption ?? toggle.label} appearance={isEnabled ? 'default' : 'off'} />
+    <ToolbarButton
+      {...toggle}
+      caption={caption ?? (isPaused ? t('participants.muted') : toggle.label)}
+      appearance={isEnabled && !isPaused ? 'default' : 'off'}
+    />
   );
 }
 
 export function Toolbar(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isShort } = useFormFactor();
-  const isFullScreen = useIsFullScreen();
-  // Only on a phone held sideways is the toolbar a large part of the height.
-  if (isShort && isFullScreen) {
+  const isHidden = useIsToolbarHidden();
+  if (isHidden) {
     return <View style={{ height: insets.bottom }} />;
   }
   return (

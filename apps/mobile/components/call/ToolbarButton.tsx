@@ -23,6 +23,7 @@ interface ToolbarButtonProps {
   label?: string;
   appearance?: keyof typeof APPEARANCES;
   badgeCount?: number;
+  badgeEmoji?: string;
   onPress: () => void;
 }
 
@@ -32,6 +33,7 @@ export function ToolbarButton({
   label = caption,
   appearance = 'default',
   badgeCount = 0,
+  badgeEmoji,
   onPress,
 }: ToolbarButtonProps): ReactElement {
   const { isShort } = useFormFactor();
@@ -39,6 +41,11 @@ export function ToolbarButton({
     <Touchable label={label} style={styles.button} onPress={onPress}>
       <View style={[styles.iconBox, { backgroundColor: colors[APPEARANCES[appearance].fill] }]}>
         <Icon name={icon} size={22} color={APPEARANCES[appearance].icon} />
+        {badgeEmoji !== undefined && (
+          <AppText aria-hidden allowFontScaling={false} style={styles.emojiBadge}>
+            {badgeEmoji}
+          </AppText>
+        )}
         {badgeCount > 0 && (
           <View style={styles.badge}>
             <AppText variant="badge" color="onPrimary" allowFontScaling={false}>
@@ -87,6 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.tile,
   },
+  emojiBadge: { position: 'absolute', top: -2, right: -4 },
   badge: {
     position: 'absolute',
     top: 0,

@@ -22,7 +22,7 @@ export interface PanelDefinition {
 }
 
 export const PANELS: Record<PanelName, PanelDefinition> = {
-  background: { titleKey: 'backgrounds.title', height: 'content', isPopover: true, Content: BackgroundPanel },
+  background: { titleKey: 'backgrounds.title', height: 'content', Content: BackgroundPanel },
   breakouts: { titleKey: 'breakouts.title', height: 'full', isForModerators: true, Content: BreakoutsPanel },
   chat: { titleKey: 'chat.title', height: 'full', Content: ChatPanel },
   hostControls: {

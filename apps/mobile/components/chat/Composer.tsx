@@ -9,15 +9,15 @@ import { useMeetingState } from '@/hooks/useMeetingState';
 import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
 import { isInViewerRoom } from '@/lib/participants/roster';
-import { colors, sizes, spacing } from '@/lib/theme';
-import { draftChanged, draftQueued, type ChatRecipient } from '@/store/chatSlice';
+import { colors, sizes, spacing, tones } from '@/lib/theme';
+import { draftChanged, draftQueued } from '@/store/chatSlice';
 import { RecipientButton } from './RecipientButton';
 
 const MIN_COUNTER_LENGTH = 900;
 
-function getDraftError(length: number, absentRecipient: ChatRecipient | null): string | null {
-  if (absentRecipient) {
-    return t('chat.recipientLeft', { name: absentRecipient.displayName });
+function getDraftError(length: number, isRecipientAbsent: boolean): string | null {
+  if (isRecipientAbsent) {
+    return t('chat.recipientLeft');
   }
   return length > MAX_CHAT_TEXT_LENGTH ? t('chat.tooLong', { maxLength: MAX_CHAT_TEXT_LENGTH }) : null;
 }
@@ -37,9 +37,9 @@ export function Composer({ onChangeRecipient }: { onChangeRecipient: () => void 
   );
   const text = normalizeMultilineText(draft);
   const length = countCodePoints(text);
-  const error = getDraftError(length, isRecipientAbsent ? recipient : null);
+  const error = getDraftError(length, isRecipientAbsent);
   // A phone held sideways needs the recipient's row for messages.
-  const isSingleRow = isShort && recipient === null && length < MIN_COUNTER_LENGTH;
+  const isSingleRow = isShort && length < MIN_COUNTER_LENGTH;
   return (
     <Column gap="tiny" style={styles.composer}>
       {!isSingleRow && (
@@ -52,11 +52,16 @@ export function Composer({ onChangeRecipient }: { onChangeRecipient: () => void 
           )}
         </Row>
       )}
+      {isSingleRow && recipient && error === null && (
+        <AppText variant="captionStrong" color={tones.notice.text} numberOfLines={1}>
+          {t('chat.sendTo', { name: recipient.displayName })}
+        </AppText>
+      )}
       <Row gap="small" align="flex-end">
         {isSingleRow && (
           <IconButton
-            icon="users"
-            label={t('chat.sendTo', { name: t('chat.everyone') })}
+            icon={recipient ? 'lock' : 'users'}
+            label={t('chat.sendTo', { name: recipient?.displayName ?? t('chat.everyone') })}
             onPress={onChangeRecipient}
           />
         )}

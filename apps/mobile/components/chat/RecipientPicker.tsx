@@ -15,7 +15,6 @@ import {
   Row,
   Touchable,
 } from '@/components/ui';
-import { useBackButton } from '@/hooks/useBackButton';
 import { useMeetingState } from '@/hooks/useMeetingState';
 import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
@@ -58,7 +57,6 @@ export function RecipientPicker({ onClose }: { onClose: () => void }): ReactElem
   const dispatch = useDispatch();
   const query = useAppSelector(({ call }) => call.nameQuery);
   const recipients = useMeetingState(selectRecipients);
-  useBackButton(onClose);
 
   function chooseRecipient(recipient: ChatRecipient | null): void {
     dispatch(recipientChosen(recipient));

@@ -104,7 +104,7 @@ describe('a private message', () => {
 
     app.server.replayEvent('participant.state', { ...colleague, state: 'left' });
 
-    await screen.findByText('Dr Zhao is no longer in this room. Choose who to send to.');
+    await screen.findByText('They have left. Choose another recipient.');
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 });

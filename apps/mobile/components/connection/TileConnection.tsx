@@ -30,11 +30,16 @@ export function TileConnection({ participantId }: { participantId: string }): Re
   if (status === 'good') {
     return null;
   }
+  const scrim = <View style={[StyleSheet.absoluteFill, styles.scrim]} />;
+  // The banner gives the reason, and the scrim keeps a last frame from passing for live video.
+  if (status === 'unavailable') {
+    return scrim;
+  }
   const isWeak = status === 'weak';
   const iconName = status === 'reconnecting' ? 'refresh-cw' : 'video-off';
   return (
     <>
-      {status === 'reconnecting' && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
+      {status === 'reconnecting' && scrim}
       <MeasuredView style={styles.area}>
         {({ width }) => (
           <View style={tileStyles.label}>

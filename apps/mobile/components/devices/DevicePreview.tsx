@@ -3,24 +3,18 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { IconButton, Row } from '@/components/ui';
 import { useAdapters } from '@/context/ServicesContext';
-import { useDeviceToggle } from '@/hooks/useDeviceToggle';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectBackground } from '@/lib/backgrounds/selectBackground';
 import { t } from '@/lib/i18n';
-import type { DeviceKind } from '@/lib/media/adapters';
 import { allowsBackground } from '@/lib/media/capture/constraints';
 import { spacing } from '@/lib/theme';
 import { cameraSwitched } from '@/store/devicesSlice';
+import { DeviceIconButton } from './DeviceIconButton';
 import { PreviewFrame } from './PreviewFrame';
 import { SessionPreview } from './SessionPreview';
 import { SpeakerTestButton } from './SpeakerTestButton';
 
 const BUTTON_SIZE = 52;
-
-function DeviceButton({ device }: { device: DeviceKind }): ReactElement {
-  const { isEnabled, ...toggle } = useDeviceToggle(device);
-  return <IconButton {...toggle} size={BUTTON_SIZE} variant={isEnabled ? 'callOverlay' : 'callOff'} />;
-}
 
 /**
  * The camera preview of Pre-join with the device toggles. While `isJoining`, the media session takes the camera
@@ -39,8 +33,8 @@ export function DevicePreview({ isJoining }: { isJoining: boolean }): ReactEleme
     >
       <SpeakerTestButton style={styles.speakerTest} />
       <Row gap="medium" justify="center" style={styles.controls}>
-        <DeviceButton device="microphone" />
-        <DeviceButton device="camera" />
+        <DeviceIconButton device="microphone" variant="callOverlay" size={BUTTON_SIZE} />
+        <DeviceIconButton device="camera" variant="callOverlay" size={BUTTON_SIZE} />
         <IconButton
           icon="refresh-cw"
           variant="callOverlay"

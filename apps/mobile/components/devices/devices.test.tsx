@@ -104,7 +104,7 @@ describe('during a phone call', () => {
   });
 
   it('stays muted afterwards if the user muted meanwhile', async () => {
-    await pressButton('Mute');
+    await pressButton('Stay muted');
 
     getCallListener().onInterruptionChange(false);
 

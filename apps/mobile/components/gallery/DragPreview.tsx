@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { AppText, Avatar, Row } from '@/components/ui';
+import { AppText, Icon, Row } from '@/components/ui';
 import type { Pointer } from '@/hooks/useDragAndDrop';
 import { useParticipant } from '@/hooks/useMeetingState';
 import { colors, radii, shadows, spacing } from '@/lib/theme';
@@ -33,7 +33,7 @@ export function DragPreview({ participantId, area, pointer }: DragPreviewProps):
   return (
     <Animated.View aria-hidden style={[styles.anchor, positionStyle]}>
       <Row gap="small" style={styles.preview}>
-        <Avatar name={participant.displayName} size={36} />
+        <Icon name="move" color="onPrimary" />
         <AppText variant="label" color="onPrimary" numberOfLines={1}>
           {participant.displayName}
         </AppText>
@@ -53,8 +53,8 @@ const styles = StyleSheet.create({
   },
   preview: {
     maxWidth: MAX_WIDTH,
-    padding: 6,
-    paddingRight: spacing.card,
+    paddingVertical: spacing.medium,
+    paddingHorizontal: spacing.card,
     borderRadius: radii.round,
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     borderColor: colors.callSecondary,
   },
-  selectedCell: { borderStyle: 'solid', borderColor: colors.callSpeaking, backgroundColor: colors.scrim },
+  selectedCell: { borderStyle: 'solid', borderWidth: 5, padding: 3, borderColor: colors.callSpeaking },
   handle: {
     paddingHorizontal: 10,
     paddingVertical: spacing.tiny,

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '@/components/ui';
 import { useActiveMeeting } from '@/context/ActiveMeetingContext';
 import { t } from '@/lib/i18n';
-import { formatParticipantName } from '@/lib/participants/roster';
 import { spacing } from '@/lib/theme';
 import { tileStyles } from './tileStyles';
 
 // A narrower tile has space for the name alone.
-const MIN_FULL_LABEL_TILE_WIDTH = 150;
+const MIN_FULL_LABEL_TILE_WIDTH = 165;
+const TEXT_PROPS = { variant: 'badge', color: 'callText', maxFontSizeMultiplier: 1.4 } as const;
 
 interface TileLabelProps {
   participant: Participant;
@@ -19,17 +19,18 @@ interface TileLabelProps {
   onOpenMenu: () => void;
 }
 
-function formatLabel(participant: Participant, selfId: string, isCompact: boolean): string {
-  const { id, displayName, role } = participant;
+/** What follows the name. It is separate text, so that a long name does not truncate it. */
+function formatSuffix({ id, role }: Participant, selfId: string): string {
   if (id === selfId) {
-    return isCompact ? t('chat.you') : formatParticipantName(participant, selfId);
+    return t('participants.self', { name: '' });
   }
-  return isCompact || role === 'guest' ? displayName : `${displayName} · ${t(`participants.${role}`)}`;
+  return role === 'guest' ? '' : ` · ${t(`participants.${role}`)}`;
 }
 
 export function TileLabel({ participant, tileWidth, isSpeaking, onOpenMenu }: TileLabelProps): ReactElement {
   const selfId = useActiveMeeting().grant.participantId;
   const isCompact = tileWidth < MIN_FULL_LABEL_TILE_WIDTH;
+  const suffix = isCompact ? '' : formatSuffix(participant, selfId);
   return (
     <View style={[styles.anchor, isCompact && styles.compactAnchor]}>
       <View
@@ -48,9 +49,16 @@ export function TileLabel({ participant, tileWidth, isSpeaking, onOpenMenu }: Ti
             label={t(isSpeaking ? 'participants.speaking' : 'participants.unmuted')}
           />
         )}
-        <AppText variant="badge" color="callText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {formatLabel(participant, selfId, isCompact)}
-        </AppText>
+        <View style={styles.text}>
+          <AppText {...TEXT_PROPS} numberOfLines={1}>
+            {isCompact && participant.id === selfId ? t('chat.you') : participant.displayName}
+          </AppText>
+          {suffix !== '' && (
+            <AppText {...TEXT_PROPS} style={styles.suffix}>
+              {suffix}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -65,5 +73,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
   },
   compactAnchor: { left: spacing.tiny, right: spacing.tiny, bottom: spacing.tiny },
+  text: { flexShrink: 1, flexDirection: 'row' },
+  suffix: { flexShrink: 0 },
   compactLabel: { paddingHorizontal: 6 },
 });

@@ -19,14 +19,15 @@ function getGreetingKey(hour: number): MessageKey {
 }
 
 export function HeroCard({ user }: { user: User | undefined }): ReactElement {
-  const { isTablet, isLandscape, isWide } = useFormFactor();
+  const { isTablet, isLandscape, isShort, isWide } = useFormFactor();
   // A host's card stays low, to leave room for their meetings.
   const isSideBySide = isWide && (isLandscape || user !== undefined);
+  const isSingleRow = user !== undefined && isShort && isWide;
   const hour = new Date(useClock(MINUTE_MS)).getHours();
   const subtitle = user ? user.hospital : t('home.guestHint');
   return (
     <Card gap="gutter" style={[styles.card, isSideBySide && styles.sideBySide]}>
-      {user && !isWide ? (
+      {user && (isShort || !isWide) ? (
         <View style={styles.circle} />
       ) : (
         <Column isFlexible={isSideBySide}>
@@ -38,8 +39,8 @@ export function HeroCard({ user }: { user: User | undefined }): ReactElement {
           />
         </Column>
       )}
-      <Column gap="gutter" isFlexible={isSideBySide}>
-        <Column gap="tiny">
+      <Column gap="gutter" isFlexible={isSideBySide} style={isSingleRow && styles.singleRow}>
+        <Column gap="tiny" isFlexible={isSingleRow}>
           <AppText>{t(getGreetingKey(hour))}</AppText>
           <AppText variant={isTablet ? 'pageTitle' : 'hero'} numberOfLines={2}>
             {user?.displayName ?? t('home.guestTitle')}
@@ -49,7 +50,7 @@ export function HeroCard({ user }: { user: User | undefined }): ReactElement {
         <Button
           icon="log-in"
           label={t('join.title')}
-          style={isWide && styles.wideButton}
+          style={[isWide && styles.wideButton, isSingleRow && styles.rowButton]}
           onPress={() => navigationRef.navigate('Join')}
         />
       </Column>
@@ -61,6 +62,8 @@ const styles = StyleSheet.create({
   card: { padding: spacing.gutter, borderWidth: 2, borderRadius: radii.dialog, overflow: 'hidden' },
   sideBySide: { flexDirection: 'row-reverse', alignItems: 'center' },
   wideButton: { maxWidth: 320 },
+  singleRow: { flexDirection: 'row', alignItems: 'center' },
+  rowButton: { flex: 1 },
   illustration: { width: '100%', aspectRatio: 2 },
   circle: {
     position: 'absolute',

@@ -4,7 +4,7 @@ import { PanelButton } from '@/components/call/ToolbarButton';
 import { useMeetingState } from '@/hooks/useMeetingState';
 import { t } from '@/lib/i18n';
 
-/** Stays highlighted while the user's hand is raised, since their own tile may be off screen. */
+/** Shows the user's raised hand, since their own tile may be off screen. */
 export function ReactionsButton(): ReactElement {
   const isHandRaised = useMeetingState((state) => selectSelf(state).handRaisedAt !== null);
   const caption = t('reactions.toolbarLabel');
@@ -14,7 +14,7 @@ export function ReactionsButton(): ReactElement {
       icon="smile"
       caption={caption}
       label={isHandRaised ? `${caption}, ${t('reactions.handRaised')}` : caption}
-      appearance={isHandRaised ? 'active' : 'default'}
+      badgeEmoji={isHandRaised ? '✋' : undefined}
     />
   );
 }

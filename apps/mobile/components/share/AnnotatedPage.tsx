@@ -1,6 +1,7 @@
 import { fitViewport, getLabelledStrokes, type PageReference } from '@xinglin/protocol';
 import type { ReactElement } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
+import { useIsFullScreen } from '@/hooks/useIsFullScreen';
 import { isPageMagnified } from '@/lib/share/viewportChanges';
 import { PageImages } from './PageImages';
 import { AuthorLabel, StrokeLayer } from './StrokeLayer';
@@ -14,12 +15,13 @@ interface AnnotatedPageProps extends Omit<ZoomGestureOptions, 'drawGesture'> {
   isDrawing: boolean;
 }
 
-/** A zoomable page with everyone's strokes. */
+/** A zoomable page with everyone's strokes. Full screen omits the authors' names, which can cover a finding. */
 export function AnnotatedPage({ page, isDrawing, ...props }: AnnotatedPageProps): ReactElement {
   const { viewport } = props.control;
   const { pageSize, viewSize } = props.layout;
   const transform = useDerivedValue(() => fitViewport(viewport.get(), pageSize, viewSize));
   const isMagnified = useDerivedValue(() => isPageMagnified(viewport.get(), { pageSize, viewSize }));
+  const isFullScreen = useIsFullScreen();
   const { gesture, strokes, draft } = useDrawing(page, transform);
   return (
     <ZoomArea
@@ -30,9 +32,10 @@ export function AnnotatedPage({ page, isDrawing, ...props }: AnnotatedPageProps)
       {(isDrawing || strokes.length > 0) && (
         <StrokeLayer strokes={strokes} draft={draft} transform={transform} viewSize={viewSize} />
       )}
-      {getLabelledStrokes(strokes).map((stroke) => (
-        <AuthorLabel key={stroke.authorId} stroke={stroke} transform={transform} viewSize={viewSize} />
-      ))}
+      {!isFullScreen &&
+        getLabelledStrokes(strokes).map((stroke) => (
+          <AuthorLabel key={stroke.authorId} stroke={stroke} transform={transform} viewSize={viewSize} />
+        ))}
     </ZoomArea>
   );
 }

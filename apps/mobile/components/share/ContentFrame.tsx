@@ -21,7 +21,9 @@ export function ContentFrame({ controls, notices, children }: ContentFrameProps)
   return (
     <View style={[styles.frame, isShort && styles.shortFrame]}>
       <MeasuredView style={styles.content}>{children}</MeasuredView>
-      <View style={[styles.controls, isShort && styles.shortControls]}>{controls}</View>
+      <View style={isShort && styles.controlColumn}>
+        <View style={[styles.controls, isShort && styles.shortControls]}>{controls}</View>
+      </View>
       <View style={[styles.notices, isShort && styles.shortNotices]}>{notices}</View>
     </View>
   );
@@ -70,7 +72,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.callTile,
   },
-  shortControls: { alignSelf: 'flex-end', flexWrap: 'wrap', width: WRAPPED_CONTROLS_WIDTH },
+  controlColumn: { justifyContent: 'flex-end', width: WRAPPED_CONTROLS_WIDTH + 2 * spacing.small },
+  shortControls: { alignSelf: 'flex-start', flexWrap: 'wrap', maxWidth: WRAPPED_CONTROLS_WIDTH },
   notices: {
     position: 'absolute',
     top: spacing.small,

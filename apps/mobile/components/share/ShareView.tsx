@@ -33,11 +33,13 @@ export function ShareView({
   activeItem: ShareItem;
 }): ReactElement {
   const dispatch = useDispatch();
-  const { isLandscape, isShort } = useFormFactor();
+  const { isTablet, isLandscape, isShort } = useFormFactor();
   const isPanelOpen = useAppSelector((state) => state.call.openPanel !== null);
   const isFullScreen = useIsFullScreen();
   const [subview, setSubview] = useState<Subview | null>(null);
-  const subviewItem = share.items.find(({ id }) => id === subview?.itemId);
+  // A reader keeps its item when the presenter switches. The page picker is for the item that the room sees.
+  const subviewItems = subview?.kind === 'reader' ? share.items : [activeItem];
+  const subviewItem = subviewItems.find(({ id }) => id === subview?.itemId);
   if (subview && !subviewItem) {
     // An item that is shared again has the same ID, and would reopen the subview.
     setSubview(null);
@@ -83,7 +85,12 @@ export function ShareView({
           <Filmstrip isVertical={isLandscape} />
         </View>
       )}
-      <Column isFlexible role="region" aria-label={t('share.sharedContent')}>
+      <Column
+        isFlexible
+        role="region"
+        aria-label={t('share.sharedContent')}
+        style={isPanelOpen && (isTablet || isShort) && styles.besidePanel}
+      >
         {renderContent()}
       </Column>
     </View>
@@ -93,6 +100,7 @@ export function ShareView({
 const styles = StyleSheet.create({
   view: { flex: 1, rowGap: TILE_GAP },
   landscapeView: { flexDirection: 'row-reverse' },
+  besidePanel: { marginRight: TILE_GAP },
   filmstrip: { paddingHorizontal: TILE_GAP },
   verticalFilmstrip: { flexDirection: 'row' },
 });

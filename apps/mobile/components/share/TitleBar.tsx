@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { AppText, Column, IconDisc, Row, type IconName } from '@/components/ui';
 import { TILE_GAP } from '@/lib/gallery/tileGeometry';
-import { sizes } from '@/lib/theme';
+import { sizes, spacing } from '@/lib/theme';
 
 interface TitleBarProps {
   icon: IconName;
@@ -16,7 +16,7 @@ export function TitleBar({ icon, title, subtitle, style, children }: TitleBarPro
   return (
     <Row gap="small" style={[barStyles.bar, style]}>
       <IconDisc name={icon} size={36} color="onPrimary" fill="primary" />
-      <Column isFlexible>
+      <Column isFlexible style={barStyles.text}>
         <AppText
           variant="label"
           color="callText"
@@ -38,4 +38,5 @@ export function TitleBar({ icon, title, subtitle, style, children }: TitleBarPro
 
 export const barStyles = StyleSheet.create({
   bar: { minHeight: sizes.touchTarget, marginHorizontal: TILE_GAP, marginBottom: TILE_GAP },
+  text: { paddingRight: spacing.small },
 });

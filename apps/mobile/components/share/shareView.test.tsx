@@ -46,6 +46,15 @@ describe('the presenter', () => {
     await expectCommand('share.setPage', { itemId: 'labs', pageIndex: 2 });
   });
 
+  it('loses the page picker when another item becomes active', async () => {
+    await joinPresentation('self');
+    await pressButton('Go to page');
+
+    app.server.replayEvent('share.active', { share: buildShare('self', ecgItem, buildFileItem()) });
+
+    expect(await screen.findByLabelText('ECG, page 1 of 1')).toBeOnTheScreen();
+  });
+
   it('rotates the page for everyone', async () => {
     await joinPresentation('self');
 
@@ -134,13 +143,19 @@ describe('full screen on a phone held sideways', () => {
   });
 
   it('hides the toolbar', () => {
-    expect(screen.queryByLabelText('Mute')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('More')).not.toBeOnTheScreen();
+  });
+
+  it('keeps the microphone button', async () => {
+    await pressButton('Mute');
+
+    expect(await screen.findByLabelText('Unmute')).toBeOnTheScreen();
   });
 
   it('ends with the share', async () => {
     app.server.replayEvent('share.active', { share: null });
 
-    expect(await screen.findByLabelText('Mute')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('More')).toBeOnTheScreen();
   });
 });
 

@@ -195,6 +195,18 @@ it.each([
   expect(signal.aborted).toBe(true);
 });
 
+it('does not start a queued upload when the share stops', async () => {
+  await startStalledUpload(buildSharingState(buildShare('self', buildFileItem())));
+  await pressButton(/^Share/);
+  await pressButton('PDF');
+  await screen.findByText('Waiting to upload · Labs.pdf');
+
+  app.server.replayEvent('share.active', { share: null });
+
+  await waitFor(() => expect(screen.getAllByText('Resume')).toHaveLength(2));
+  expect(app.server.httpRequests.filter(({ route }) => route === 'POST /uploads')).toHaveLength(1);
+});
+
 it("turns the call's camera off while a photo is taken, and on again", async () => {
   await pickFrom('Take a photo');
 

@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormFactor } from '@/hooks/useFormFactor';
 import { colors, sizes, spacing } from '@/lib/theme';
@@ -23,9 +27,20 @@ export function FormBody({ children, footer, hasStickyFooter }: FormBodyProps): 
   const { isTablet, isLandscape } = useFormFactor();
   const [footerHeight, setFooterHeight] = useState(0);
   const isSticky = hasStickyFooter && !isTablet && !isLandscape;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function handleFooterLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A footer grows when it shows an error, which may be below the visible part of the form.
+    if (!isSticky && footerHeight > 0 && layout.height > footerHeight + spacing.medium) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+    setFooterHeight(layout.height);
+  }
+
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={KEYBOARD_MARGIN + (isSticky ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
@@ -36,16 +51,16 @@ export function FormBody({ children, footer, hasStickyFooter }: FormBodyProps): 
           style={[styles.column, !isSticky && { paddingBottom: insets.bottom + spacing.gutter }]}
         >
           <Column gap="gutter">{children}</Column>
-          {!isSticky && <Column gap="medium">{footer}</Column>}
+          {!isSticky && (
+            <Column gap="medium" onLayout={handleFooterLayout}>
+              {footer}
+            </Column>
+          )}
         </Column>
       </KeyboardAwareScrollView>
       {isSticky && (
         <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ paddingBottom: insets.bottom }}>
-          <Column
-            gap="medium"
-            style={styles.stickyFooter}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
+          <Column gap="medium" style={styles.stickyFooter} onLayout={handleFooterLayout}>
             {footer}
           </Column>
         </KeyboardStickyView>

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormFactor } from '@/hooks/useFormFactor';
-import { radii, shadows, sizes, spacing, type ToneName } from '@/lib/theme';
+import { radii, shadows, spacing, type ToneName } from '@/lib/theme';
 import { Banner } from './Banner';
 import type { IconName } from './Icon';
 
 const TOAST_DURATION_MS = 4000;
+const MAX_WIDTH = 400;
 // A toast must not hide Back, Leave or a sheet's Close. On a wide screen it fits between them.
 const WIDE_SCREEN_OFFSET = spacing.small;
 const NARROW_SCREEN_OFFSET = 134;
@@ -56,5 +57,5 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   toast: { borderRadius: radii.input, boxShadow: shadows.floating },
-  frame: { alignSelf: 'center', width: '100%', maxWidth: sizes.formWidth, paddingHorizontal: spacing.gutter },
+  frame: { alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH, paddingHorizontal: spacing.gutter },
 });

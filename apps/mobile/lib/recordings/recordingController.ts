@@ -30,13 +30,15 @@ export function startRecordingController(meeting: ActiveMeeting, { store }: AppS
     const failure = current.recordingFailure;
     const isNewFailure = failure && failure.recordingId !== previous.recordingFailure?.recordingId;
     if (isNewFailure && isModerator(selectSelf(previous))) {
+      const controlsAction = {
+        label: t('hostControls.title'),
+        onPress: () => store.dispatch(panelOpened('hostControls')),
+      };
       playHaptic('actionFailed');
       showDialog({
         title: t('recordings.failureTitle'),
         message: getFailureMessage(failure.reason),
-        actions: [
-          { label: t('hostControls.title'), onPress: () => store.dispatch(panelOpened('hostControls')) },
-        ],
+        actions: store.getState().call.openPanel === 'hostControls' ? [] : [controlsAction],
         dismissLabel: t('common.close'),
       });
     } else if (selectAnnouncedId(current) !== selectAnnouncedId(previous)) {

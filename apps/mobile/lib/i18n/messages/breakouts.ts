@@ -36,7 +36,7 @@ export const breakoutMessages = defineMessages({
   roomsOpen: { en: 'Breakout rooms are open', zh: '分组讨论已开始' },
   awaitingAssignment: {
     en: 'Breakout rooms are open. The host can add you to one.',
-    zh: '分组讨论进行中，请等待主持人为您分配。',
+    zh: '分组讨论进行中，请等待主持人分配分组。',
   },
   manage: { en: 'Manage', zh: '管理' },
   joinRoom: { en: 'Join room %{name}', zh: '加入分组 %{name}' },

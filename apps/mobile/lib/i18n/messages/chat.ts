@@ -17,8 +17,8 @@ export const chatMessages = defineMessages({
   send: { en: 'Send', zh: '发送' },
   tooLong: { en: 'Shorten this to %{maxLength} characters.', zh: '消息最多 %{maxLength} 字，请删减后发送。' },
   recipientLeft: {
-    en: '%{name} is no longer in this room. Choose who to send to.',
-    zh: '%{name}已不在本会场，请重新选择发送对象。',
+    en: 'They have left. Choose another recipient.',
+    zh: '对方已离开，请重新选择发送对象。',
   },
   you: { en: 'You', zh: '我' },
   onlyToYou: { en: 'Only to you', zh: '私聊给我' },

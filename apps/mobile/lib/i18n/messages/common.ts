@@ -15,7 +15,7 @@ export const commonMessages = defineMessages({
   crashTitle: { en: 'Something went wrong', zh: '页面出现问题' },
   crashHint: {
     en: 'This screen could not be shown. A call in progress is still connected.',
-    zh: '当前页面无法显示，进行中的通话不受影响。',
+    zh: '当前页面无法显示，进行中的会议不受影响。',
   },
   today: { en: 'Today', zh: '今天' },
   tomorrow: { en: 'Tomorrow', zh: '明天' },

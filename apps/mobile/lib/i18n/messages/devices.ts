@@ -21,9 +21,10 @@ export const deviceMessages = defineMessages({
   headphones: { en: 'Headphones', zh: '有线耳机' },
   bluetooth: { en: 'Bluetooth', zh: '蓝牙设备' },
   audioRouteFailed: { en: 'The audio output could not be changed.', zh: '无法切换声音输出。' },
+  stayMuted: { en: 'Stay muted', zh: '保持静音' },
   interrupted: {
     en: 'You are muted until your other call ends.',
-    zh: '您正在接听其他通话，结束前会议将保持静音。',
+    zh: '您正在接听电话，通话期间麦克风已静音。',
   },
   cameraDenied: {
     en: 'Camera access is off, so others cannot see you.',

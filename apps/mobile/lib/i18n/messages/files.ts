@@ -6,10 +6,10 @@ export const fileMessages = defineMessages({
   library: { en: 'Photos', zh: '相册' },
   camera: { en: 'Take a photo', zh: '拍照' },
   limitsHint: {
-    en: 'Up to %{megabytes} MB a file. Photos taken here are not saved to your phone.',
+    en: 'Up to %{megabytes} MB a file. Photos taken here are not saved to this device.',
     zh: '单个文件限 %{megabytes} MB，拍摄的照片不会存入相册。',
   },
-  cameraDeniedTitle: { en: 'Camera access is off', zh: '未开启摄像头权限' },
+  cameraDeniedTitle: { en: 'Camera access is off', zh: '未开启相机权限' },
   cameraDeniedMessage: {
     en: 'Allow the camera in system settings to take a photo.',
     zh: '请在系统设置中允许使用相机后再拍照。',

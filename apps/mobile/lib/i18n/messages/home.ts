@@ -21,7 +21,7 @@ export const homeMessages = defineMessages({
   meetNow: { en: 'Meet now', zh: '快速会议' },
   meetNowTitle: { en: '%{name}’s consultation', zh: '%{name}的会诊' },
   schedule: { en: 'Schedule', zh: '预约会议' },
-  upNext: { en: 'Up next', zh: '即将开始' },
+  upNext: { en: 'Up next', zh: '近期会议' },
   seeAll: { en: 'See all', zh: '查看全部' },
   nothingScheduled: { en: 'Nothing scheduled', zh: '暂无会议安排' },
   nothingScheduledHint: { en: 'Your next meetings appear here.', zh: '您预约的会议将显示在这里。' },

@@ -18,7 +18,7 @@ export const layoutMessages = defineMessages({
   deployHint: { en: 'Show everyone your order of tiles', zh: '让所有人看到您的画面顺序' },
   deployed: { en: 'Everyone now sees this order', zh: '布局已同步给所有人' },
   release: { en: 'Release layout', zh: '取消同步布局' },
-  releaseHint: { en: 'Everyone sees the same order', zh: '当前所有人的画面顺序相同' },
+  releaseHint: { en: 'Everyone now sees the same order', zh: '当前所有人的画面顺序相同' },
   clearSpotlight: { en: 'Clear spotlight', zh: '清除焦点视频' },
   spotlightHint: { en: 'Hold a tile to spotlight it', zh: '长按画面可设为焦点视频' },
   spotlightCount: { en: '%{count} in the spotlight', zh: '已设置 %{count} 个焦点视频' },

@@ -20,7 +20,7 @@ export const meetingMessages = defineMessages({
   startEarlyTitle: { en: 'Start this meeting early?', zh: '提前开始会议？' },
   startEarlyMessage: {
     en: 'Scheduled start: %{startTime}. Once you start and end it, its number no longer works.',
-    zh: '预定开始时间：%{startTime}。会议开始并结束后，会议号将失效。',
+    zh: '预定开始时间：%{startTime}。会议结束后，会议号将失效。',
   },
   startNow: { en: 'Start now', zh: '立即开始' },
   return: { en: 'Return', zh: '返回会议' },

@@ -24,7 +24,7 @@ export const participantMessages = defineMessages({
   view: { en: 'View', zh: '查看' },
   search: { en: 'Search by name', zh: '搜索参会者' },
   noMatches: { en: 'Nobody has that name', zh: '未找到该参会者' },
-  noMatchesHint: { en: 'Try a part of the name.', zh: '请尝试输入姓名的一部分。' },
+  noMatchesHint: { en: 'Try a part of the name.', zh: '请换个关键词试试。' },
   offline: { en: 'Offline', zh: '已离线' },
   reconnecting: { en: 'Reconnecting', zh: '正在重连' },
   presenting: { en: 'Presenting', zh: '正在共享' },
@@ -47,7 +47,7 @@ export const participantMessages = defineMessages({
   },
   mute: { en: 'Mute', zh: '静音' },
   muteAll: { en: 'Mute all', zh: '全体静音' },
-  muteAllTitle: { en: 'Mute everyone else?', zh: '将其他人全部静音？' },
+  muteAllTitle: { en: 'Mute everyone else?', zh: '全体静音？' },
   muteAllMessage: {
     en: 'This applies to the room you are in. People can unmute themselves.',
     zh: '仅限本会场，参会者可自行解除静音。',

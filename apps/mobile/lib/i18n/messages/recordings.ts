@@ -47,7 +47,7 @@ export const recordingMessages = defineMessages({
   seconds: { en: '%{seconds} s', zh: '%{seconds} 秒' },
   minutesAndSeconds: { en: '%{minutes} min %{seconds} s', zh: '%{minutes} 分 %{seconds} 秒' },
   hoursAndMinutes: { en: '%{hours} h %{minutes} min', zh: '%{hours} 小时 %{minutes} 分' },
-  megabytes: { en: '%{size} MB', zh: '%{size} MB' },
+  megabytes: { en: '%{size}\u00A0MB', zh: '%{size}\u00A0MB' },
   actions: { en: 'Actions for recording %{name}', zh: '录制“%{name}”的更多操作' },
   play: { en: 'Play', zh: '播放' },
   playLabel: { en: 'Play %{name}', zh: '播放%{name}' },

@@ -30,12 +30,12 @@ export const shareMessages = defineMessages({
   presenterReconnecting: { en: '%{name} is reconnecting…', zh: '%{name}正在重连…' },
   replacesDisconnected: {
     en: '%{name} has lost connection. What you share will replace theirs.',
-    zh: '%{name}已掉线，您可以直接接替共享。',
+    zh: '%{name}已掉线，您可以直接发起共享。',
   },
   sharingScreen: { en: 'You are sharing your screen', zh: '您正在共享屏幕' },
   sharingScreenHint: {
     en: 'Switch to the app that you want to show. The call goes on in the background.',
-    zh: '请切换到要展示的应用，通话将在后台继续。',
+    zh: '请切换到要展示的应用，会议将在后台继续。',
   },
   screenOf: { en: '%{name}’s screen', zh: '%{name}的屏幕' },
   screenPaused: { en: '%{name}’s screen is paused', zh: '%{name}的屏幕已暂停' },
@@ -43,12 +43,12 @@ export const shareMessages = defineMessages({
   waitingForScreen: { en: 'Waiting for %{name}’s screen…', zh: '正在接收%{name}的屏幕…' },
   takeOverHint: {
     en: 'One person presents at a time. The presenter or a host can let you take over.',
-    zh: '同一时间只能有一人共享，经共享者或主持人同意后即可接替。',
+    zh: '同一时间只能有一人共享，经共享者或主持人同意后即可发起共享。',
   },
-  requestTakeOver: { en: 'Ask to take over', zh: '申请接替共享' },
+  requestTakeOver: { en: 'Ask to take over', zh: '申请共享' },
   takeOverWaiting: { en: 'Waiting for approval', zh: '等待对方同意' },
   seconds: { en: '%{count} s', zh: '%{count} 秒' },
-  takeOverRequested: { en: '%{name} asks to present', zh: '%{name}申请接替共享' },
+  takeOverRequested: { en: '%{name} asks to present', zh: '%{name}申请共享' },
   allow: { en: 'Allow', zh: '同意' },
   decline: { en: 'Decline', zh: '拒绝' },
   takeOverApproved: { en: 'You can share now', zh: '您现在可以共享了' },
@@ -60,7 +60,7 @@ export const shareMessages = defineMessages({
   nextPage: { en: 'Next page', zh: '下一页' },
   goToPage: { en: 'Go to page', zh: '选择页码' },
   readAll: { en: 'Read all pages', zh: '浏览全部页面' },
-  readingAlone: { en: 'Only you see this', zh: '仅自己浏览' },
+  readingAlone: { en: 'Only you see this', zh: '自由浏览中' },
   backToPresenter: { en: 'Back to presenter', zh: '跟随共享者' },
   zoom: { en: 'Zoom', zh: '缩放' },
   rotate: { en: 'Rotate', zh: '旋转' },
@@ -70,7 +70,7 @@ export const shareMessages = defineMessages({
   ownColor: { en: 'Your pen colour', zh: '您的画笔颜色' },
   undo: { en: 'Undo', zh: '撤销' },
   clear: { en: 'Clear marks', zh: '清除批注' },
-  clearTitle: { en: 'Clear this page?', zh: '清除本页批注？' },
+  clearTitle: { en: 'Clear the marks on this page?', zh: '清除本页批注？' },
   clearMessage: { en: 'Everyone’s marks on this page will be erased.', zh: '所有人在本页的批注都将被清除。' },
   markedBy: { en: 'Marked by %{name}', zh: '%{name}的批注' },
 });
@@ -78,7 +78,7 @@ export const shareMessages = defineMessages({
 export const shareErrorMessages = defineMessages({
   share_in_progress: {
     en: 'Someone else is presenting. Ask to take over first.',
-    zh: '其他人正在共享，请先申请接替共享。',
+    zh: '其他人正在共享，请先申请共享。',
   },
   share_item_limit_exceeded: {
     en: `You can share up to ${MAX_SHARE_ITEM_COUNT} items. Remove one first.`,
