@@ -26,12 +26,11 @@ export function getUploadFraction({ files, fileIndex, sentBytes }: Upload): numb
   return (sumBytes(files.slice(0, fileIndex)) + sentBytes) / Math.max(sumBytes(files), 1);
 }
 
-/** The queued upload with the fewest bytes left, so that a report does not wait for a whole set of photos. */
+/** Uploads keep their order, except that one smaller than a set's next photo does not wait for the set. */
 export function selectNextUpload(uploads: Upload[]): Upload | undefined {
-  const countRemainingBytes = ({ files, fileIndex }: Upload): number => sumBytes(files.slice(fileIndex));
-  return uploads
-    .filter(({ status }) => status === 'queued')
-    .sort((first, second) => countRemainingBytes(first) - countRemainingBytes(second))[0];
+  const [first, ...others] = uploads.filter(({ status }) => status === 'queued');
+  const nextFileBytes = first?.files[first.fileIndex]?.sizeBytes ?? 0;
+  return others.find(({ files }) => sumBytes(files) < nextFileBytes) ?? first;
 }
 
 function describeStatus(upload: Upload): string {
