@@ -16,6 +16,7 @@ export class FakeSocketServer {
   /** The commands and the HTTP requests received, in order. */
   readonly commands: { name: string; payload: unknown }[] = [];
   readonly httpRequests: { route: string; body: unknown }[] = [];
+  private acknowledgementDelay: Promise<void> | undefined;
   private readonly responsesByRoute = new Map();
   private readonly refusalsByName = new Map();
   private readonly httpServer = http.createServer((request, response) =>
@@ -33,7 +34,11 @@ export class FakeSocketServer {
     );
     this.io.on('connection', (socket) => {
       socket.emit('meeting.snapshot', this.state);
-      socket.onAny((name, payload, acknowledge) => acknowledge(this.answerMessage(name, payload)));
+      socket.onAny(async (name, payload, acknowledge) => {
+        const response = this.answerMessage(name, payload);
+        await this.acknowledgementDelay;
+        acknowledge(response);
+      });
     });
     await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
   }
@@ -54,6 +59,13 @@ export class FakeSocketServer {
 
   refuseCommand(name, code) {
     this.refusalsByName.set(name, code);
+  }
+
+  /** Returns a function that sends the acknowledgements delayed until then. */
+  delayAcknowledgements() {
+    let sendAcknowledgements;
+    this.acknowledgementDelay = new Promise((resolve) => (sendAcknowledgements = resolve));
+    return sendAcknowledgements;
   }
 
   replayEvent(name, payload) {

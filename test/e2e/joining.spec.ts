@@ -125,3 +125,16 @@ test('a request that gets no answer times out, and Try again repeats it', async 
 
   await expect(guest.getButton('join.enter')).toBeVisible();
 });
+
+test('on a phone held sideways, Join scrolls to its error', async ({ openApp }) => {
+  const app = await openApp({ viewport: 'landscapePhone' });
+  await app.getButton('join.title').click();
+  await app.getField('join.number').fill('12345678901');
+  await app.getField('join.name').fill('Dr Lin');
+  await app.page.context().setOffline(true);
+
+  await app.getField('join.passcode').press('Enter');
+
+  await expect(app.getButton('common.retry')).toBeInViewport({ ratio: 1 });
+  await expect(app.getButton('join.submit')).toBeInViewport({ ratio: 1 });
+});

@@ -51,6 +51,12 @@ const callSlice = createSlice({
     broadcastDraftChanged(state, action: PayloadAction<string>) {
       state.broadcastDraft = action.payload;
     },
+    /** Keeps a draft that the user has changed since sending `action.payload`. */
+    broadcastSent(state, action: PayloadAction<string>) {
+      if (state.broadcastDraft === action.payload) {
+        state.broadcastDraft = '';
+      }
+    },
     closeReasonDismissed(state) {
       state.closeReason = null;
     },
@@ -68,6 +74,7 @@ export const {
   nameQueryChanged,
   recipientPickerToggled,
   broadcastDraftChanged,
+  broadcastSent,
   closeReasonDismissed,
 } = callSlice.actions;
 export const callReducer = callSlice.reducer;

@@ -8,7 +8,7 @@ import { Button, Card, TextField } from '@/components/ui';
 import { useCommand } from '@/hooks/useCommand';
 import { useAppSelector } from '@/hooks/useStore';
 import { t } from '@/lib/i18n';
-import { broadcastDraftChanged } from '@/store/callSlice';
+import { broadcastDraftChanged, broadcastSent } from '@/store/callSlice';
 
 export function BroadcastForm(): ReactElement {
   const dispatch = useDispatch();
@@ -20,7 +20,7 @@ export function BroadcastForm(): ReactElement {
   });
 
   function clearForm(): void {
-    dispatch(broadcastDraftChanged(''));
+    dispatch(broadcastSent(draft));
     Keyboard.dismiss();
   }
 

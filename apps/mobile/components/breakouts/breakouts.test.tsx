@@ -130,6 +130,20 @@ describe('the Breakouts panel', () => {
     await waitFor(() => expect(screen.getByLabelText('Broadcast message')).toHaveDisplayValue(''));
   });
 
+  it('keeps a broadcast that is typed while the previous one is being sent', async () => {
+    await openPanel(buildBreakout('open'));
+    await fillField('Broadcast message', 'Five minutes');
+    const sendAcknowledgements = app.server.delayAcknowledgements();
+    await pressButton('Send to all rooms');
+    await screen.findByRole('button', { name: 'Send to all rooms', busy: true });
+
+    await fillField('Broadcast message', 'One minute');
+    sendAcknowledgements();
+
+    await screen.findByRole('button', { name: 'Send to all rooms', busy: false });
+    expect(screen.getByLabelText('Broadcast message')).toHaveDisplayValue('One minute');
+  });
+
   it('keeps a broadcast that is too long, and names the limit', async () => {
     await openPanel(buildBreakout('open'));
 

@@ -116,6 +116,17 @@ describe('a viewer', () => {
     expect(await screen.findByLabelText(FIRST_PAGE)).toBeOnTheScreen();
   });
 
+  it("sees no author's name in full screen", async () => {
+    const author = { authorId: 'other', authorName: 'Dr Zhao', color: '#2563EB' };
+    const stroke = { id: 'stroke-1', itemId: 'labs', pageIndex: 0, points: [[0.5, 0.5]], ...author };
+    await joinPresentation('other', { strokes: [stroke] });
+    await screen.findByRole('note');
+
+    await pressButton('Full screen');
+
+    expect(screen.queryByRole('note')).not.toBeOnTheScreen();
+  });
+
   it('cannot clear marks', async () => {
     await joinPresentation('other');
 

@@ -43,6 +43,12 @@ it.each([
   expect(html.includes('WeChat cannot open other apps')).toBe(expected);
 });
 
+it('has no link to the app in WeChat', async () => {
+  const { html } = await fetchPage('/join/12345678901', { 'user-agent': 'MicroMessenger/8.0.50' });
+
+  expect(html).not.toContain('xinglin://');
+});
+
 it.each(['/join', '/join/1234', '/join/%22%3E%3Cb%3E'])(
   'says that the link %s is incomplete',
   async (route) => {
